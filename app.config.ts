@@ -1,0 +1,54 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.deckle.reader';
+const BRAND_COLOR = '#2f55c8';
+
+const config: ExpoConfig = {
+  name: 'Deckle',
+  slug: 'deckle',
+  scheme: 'deckle',
+  version,
+  icon: './assets/icon.png',
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    deploymentTarget: '17.2',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries and Expo's template request these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
+  },
+  plugins: [
+    './plugins/withAndroidPrivacy',
+    'expo-font',
+    'expo-sqlite',
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};
+
+export default config;
