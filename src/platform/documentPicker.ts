@@ -1,0 +1,11 @@
+/** A file outside the data directory. `FileSystem.copyFromUri` reads it. */
+export interface ExternalFile {
+  uri: string;
+  name: string;
+  sizeBytes?: number;
+}
+
+export interface DocumentPicker {
+  /** Returns an empty list when the user cancels. */
+  pickFiles(): Promise<ExternalFile[]>;
+}

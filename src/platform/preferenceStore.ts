@@ -1,0 +1,4 @@
+export interface PreferenceStore {
+  getValue(key: string): string | undefined;
+  setValue(key: string, value: string): void;
+}
