@@ -1,0 +1,32 @@
+export type BookOpenErrorCode =
+  | 'unsupported-format'
+  | 'corrupt-file'
+  | 'drm-protected'
+  | 'missing-file'
+  | 'insufficient-storage'
+  | 'file-size-limit'
+  | 'document-size-limit'
+  | 'entry-count-limit'
+  | 'expanded-size-limit'
+  | 'nesting-depth-limit';
+
+export class BookOpenError extends Error {
+  readonly code: BookOpenErrorCode;
+
+  constructor(code: BookOpenErrorCode, message: string) {
+    super(message);
+    this.name = 'BookOpenError';
+    this.code = code;
+  }
+}
+
+// Native file errors have no common code, so a full disk is identified by the system's message.
+const DISK_FULL_PATTERN = /ENOSPC|no space left|out of space|enough space|disk is full/i;
+
+export function getBookOpenErrorCode(error: unknown): BookOpenErrorCode {
+  if (error instanceof BookOpenError) {
+    return error.code;
+  }
+  const cause = error instanceof Error ? error.cause : undefined;
+  return DISK_FULL_PATTERN.test(`${error} ${cause}`) ? 'insufficient-storage' : 'corrupt-file';
+}

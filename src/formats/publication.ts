@@ -1,0 +1,34 @@
+import type { BookStructure } from './bookParser';
+import type { Locator } from './locator';
+import type { Section } from './section';
+
+/** A table of contents entry with its position in the text. */
+export interface Chapter {
+  title: string;
+  tocIndex: number;
+  start: Locator;
+}
+
+export interface PublicationIndex {
+  /** The character count of each section. */
+  sectionLengths: number[];
+  /** In reading order. */
+  chapters: Chapter[];
+}
+
+/** An opened book of any format. Sections are converted on first use and then cached. */
+export interface Publication {
+  structure: BookStructure;
+  sectionCount: number;
+  /** The `FileSystem` directory against which `Section.resourcePaths` resolve. */
+  resourceDirectory: string;
+  /** Lengths and offsets are estimates for the sections that have not been converted yet. */
+  getIndex(): PublicationIndex;
+  loadSection(sectionIndex: number): Promise<Section>;
+  /** Extracts the entries of `resourcePaths` that are not in the resource directory yet. */
+  prepareResources(resourcePaths: string[]): Promise<void>;
+  /** Converts the remaining sections in short batches, after which the index is exact. */
+  convertAllSections(signal?: AbortSignal): Promise<void>;
+  /** Returns the plain text of every section, by section index. */
+  loadSectionTexts(signal?: AbortSignal): Promise<string[]>;
+}
