@@ -1,0 +1,12 @@
+import { sha1 } from '@noble/hashes/legacy.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+
+import type { Crypto } from '@platform/crypto';
+
+const HASH_FUNCTIONS = { sha1, sha256 };
+
+/** Runs in Node and in the browser. The interface is synchronous, so it cannot be used over RPC. */
+export const portableCrypto: Crypto = {
+  createHash: algorithm => HASH_FUNCTIONS[algorithm].create(),
+  createUuid: () => globalThis.crypto.randomUUID(),
+};

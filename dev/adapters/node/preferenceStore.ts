@@ -1,0 +1,25 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+
+import type { PreferenceStore } from '@platform/preferenceStore';
+
+import type { PathResolver } from './fileSystem';
+
+export interface NodePreferenceStore extends PreferenceStore {
+  getAllValues(): Record<string, string>;
+}
+
+export function createNodePreferenceStore(resolvePath: PathResolver): NodePreferenceStore {
+  const filePath = resolvePath('preferences.json');
+
+  function getAllValues(): Record<string, string> {
+    return existsSync(filePath) ? JSON.parse(readFileSync(filePath, 'utf8')) : {};
+  }
+
+  return {
+    getAllValues,
+    getValue: key => getAllValues()[key],
+    setValue(key, value) {
+      writeFileSync(filePath, JSON.stringify({ ...getAllValues(), [key]: value }));
+    },
+  };
+}

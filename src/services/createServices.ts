@@ -1,0 +1,59 @@
+import { openDatabase, type Database } from '@database/database';
+import migrations from '@database/migrations/bundle.json';
+import type { PlatformAdapters } from '@platform/adapters';
+
+import { createDataChanges, type DataChanges } from './dataChanges';
+import { createImporter, type Importer } from './import/importer';
+import type { Preferences } from './preferences/preferences';
+import { createPublications, type Publications } from './publication/publications';
+import { getDeviceId } from './startup/deviceId';
+import { createAssetInstaller, type AssetInstaller } from './storage/assetInstaller';
+import { cleanUpStorage } from './storage/cleanUpStorage';
+import { DATABASE_PATH } from './storage/paths';
+import { createTaskQueue, type TaskQueue } from './tasks/taskQueue';
+import { createWorkerPage, type WorkerPage } from './workerPage/workerPage';
+
+/** What is available before the database has opened. */
+export interface Environment extends PlatformAdapters {
+  preferences: Preferences;
+}
+
+/** The objects that hold state. A stateless rule is a function that takes the ones it needs. */
+export interface Services extends Environment {
+  assetInstaller: AssetInstaller;
+  database: Database;
+  dataChanges: DataChanges;
+  importer: Importer;
+  publications: Publications;
+  taskQueue: TaskQueue;
+  workerPage: WorkerPage;
+}
+
+async function openLibraryDatabase(environment: Environment): Promise<Database> {
+  const connection = await environment.sqlDriver.openConnection(DATABASE_PATH);
+  const database = await openDatabase(connection, migrations, getDeviceId(environment));
+  try {
+    await cleanUpStorage(database, environment.fileSystem);
+  } catch (error) {
+    await database.closeDatabase();
+    throw error;
+  }
+  return database;
+}
+
+export async function createServices(environment: Environment): Promise<Services> {
+  const core = {
+    ...environment,
+    assetInstaller: createAssetInstaller(environment),
+    database: await openLibraryDatabase(environment),
+    dataChanges: createDataChanges(),
+    taskQueue: createTaskQueue(),
+    workerPage: createWorkerPage(environment.fileSystem),
+  };
+  const library = {
+    ...core,
+    importer: createImporter(core),
+    publications: createPublications(core),
+  };
+  return library;
+}

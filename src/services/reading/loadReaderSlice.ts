@@ -1,0 +1,37 @@
+import type { Publication } from '@formats/publication';
+import { sliceSection, type Section } from '@formats/section';
+import type { ReaderSlice, SliceRequest } from '@platform/rpc/readerPage';
+
+/** Pagination restarts at multiples of this many characters, which bounds the text laid out. */
+const PAGINATION_INTERVAL = 32_000;
+
+function getVisibleStartOffset(section: Section, { locator, placement }: SliceRequest): number {
+  const lastOffset = section.text.trimEnd().length - 1;
+  if (placement === 'top' && locator.offset <= lastOffset) {
+    return locator.offset;
+  }
+  const offset = Math.min(locator.offset, section.text.length);
+  const intervalStart = offset - (offset % PAGINATION_INTERVAL);
+  return section.splitPoints.findLast(point => point.textOffset <= intervalStart)?.textOffset ?? 0;
+}
+
+export async function loadReaderSlice(
+  publication: Publication,
+  request: SliceRequest,
+): Promise<ReaderSlice> {
+  const { sectionIndex, offset } = request.locator;
+  const section = await publication.loadSection(sectionIndex);
+  await publication.prepareResources(section.resourcePaths);
+
+  const { fixedPageSize, stylesheets, text } = section;
+  const visibleStartOffset = fixedPageSize ? 0 : getVisibleStartOffset(section, request);
+  const endOffset = fixedPageSize ? text.length : offset + request.length;
+  return {
+    ...sliceSection(section, { startOffset: visibleStartOffset - 1, endOffset }),
+    sectionIndex,
+    sectionLength: text.length,
+    visibleStartOffset,
+    stylesheets,
+    fixedPageSize,
+  };
+}

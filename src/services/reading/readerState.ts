@@ -1,0 +1,47 @@
+import type { ReadingDirection } from '@formats/bookParser';
+import type { Locator } from '@formats/locator';
+import type {
+  Decoration,
+  LocationCause,
+  TextSelection,
+  Viewer,
+  ViewerLocation,
+} from '@platform/viewer';
+
+import type { PositionSummary } from '../publication/progress';
+
+/** The sheet, drawer or dialog over the page. At most one is open. */
+export type ReaderPanel =
+  | { name: 'contents' }
+  | { name: 'display' }
+  | { name: 'recentPositions' }
+  | { name: 'footnote'; text: string; locator: Locator }
+  | { name: 'externalLink'; url: string }
+  | { name: 'image'; uri: string; description: string };
+
+export interface ReaderState {
+  /** Null while the view is loading or being restarted. */
+  viewer: Viewer | null;
+  /** Where a viewer opens. Unlike `location`, it is unchanged by rotation and restyling. */
+  position: Locator;
+  summary: PositionSummary;
+  /** Null until the first page is shown. */
+  location: ViewerLocation | null;
+  readingDirection: ReadingDirection;
+  /** While a page is zoomed, a swipe along the left edge pans it. */
+  isZoomed: boolean;
+  /** The positions that the Back chip returns to, the most recent last. */
+  returnStack: { locator: Locator; isProvisional: boolean }[];
+  selection: TextSelection | null;
+  decorationsByGroup: Record<string, Decoration[]>;
+  isChromeVisible: boolean;
+  isSearchOpen: boolean;
+  panel: ReaderPanel | null;
+  autoScroll: 'off' | 'running' | 'paused';
+  hasSaveFailed: boolean;
+}
+
+export type ReaderEvents = {
+  location: { location: ViewerLocation; cause: LocationCause };
+  touch: undefined;
+};

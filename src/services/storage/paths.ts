@@ -1,0 +1,34 @@
+import type { BookFormat } from '@formats/bookFormat';
+
+/** Increase this when conversion output changes. Caches of other versions are deleted at launch. */
+export const CACHE_VERSION = 'v1';
+
+export const DATABASE_DIRECTORY = 'database';
+export const DATABASE_PATH = `${DATABASE_DIRECTORY}/deckle.db`;
+
+/** Emptied at every launch. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
+/** The only directory that WebViews may read. */
+export const CONTENT_DIRECTORY = 'content';
+export const ASSETS_DIRECTORY = `${CONTENT_DIRECTORY}/assets`;
+export const BOOKS_DIRECTORY = `${CONTENT_DIRECTORY}/books`;
+export const CACHE_ROOT_DIRECTORY = `${CONTENT_DIRECTORY}/cache`;
+export const CACHE_DIRECTORY = `${CACHE_ROOT_DIRECTORY}/${CACHE_VERSION}`;
+
+export function getBookFilePath(sha256: string, format: BookFormat): string {
+  return `${BOOKS_DIRECTORY}/${sha256}.${format}`;
+}
+
+export function getCoverPath(sha256: string): string {
+  return `${CONTENT_DIRECTORY}/covers/${sha256}.jpg`;
+}
+
+export function getBookCacheDirectory(sha256: string): string {
+  return `${CACHE_DIRECTORY}/${sha256}`;
+}
+
+/** Holds the extracted files and their list. It can be deleted without losing converted text. */
+export function getExtractionDirectory(sha256: string): string {
+  return `${getBookCacheDirectory(sha256)}/extracted`;
+}

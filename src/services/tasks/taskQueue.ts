@@ -1,0 +1,96 @@
+import { Mutex } from 'async-mutex';
+import { memoize } from 'lodash-es';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export type TaskKind = 'import';
+
+export type TaskStatus = 'queued' | 'running' | 'done' | 'failed' | 'cancelled';
+
+export interface TaskProgress {
+  /** In the task's own unit, such as files or bytes. */
+  completedCount: number;
+  totalCount: number;
+  /** The name of the item in progress, as the user knows it. */
+  itemName?: string;
+}
+
+export interface TaskContext {
+  signal: AbortSignal;
+  reportProgress(progress: TaskProgress): void;
+}
+
+export interface TaskDefinition {
+  kind: TaskKind;
+  /** What the task works on, as the user knows it, such as a book title. */
+  subject: string;
+  runTask(context: TaskContext): Promise<void>;
+}
+
+export interface Task extends TaskDefinition {
+  id: number;
+  status: TaskStatus;
+  progress: TaskProgress | null;
+  /** What `runTask` threw, if the status is `failed`. */
+  error?: unknown;
+}
+
+export interface TaskQueue {
+  store: StoreApi<{ tasks: Task[] }>;
+  /** Resolves with the task in its final status, and never rejects. */
+  enqueueTask(definition: TaskDefinition): Promise<Task>;
+  cancelTask(taskId: number): void;
+}
+
+export function isTaskActive({ status }: Task): boolean {
+  return status === 'queued' || status === 'running';
+}
+
+/** Tasks of one kind run in order. Tasks of different kinds run concurrently. */
+export function createTaskQueue(): TaskQueue {
+  const store = createStore<{ tasks: Task[] }>(() => ({ tasks: [] }));
+  const abortControllers = new Map<number, AbortController>();
+  const getKindMutex = memoize((_kind: TaskKind) => new Mutex());
+  let nextTaskId = 1;
+
+  function updateTask(taskId: number, changes: Partial<Task>): void {
+    store.setState(({ tasks }) => ({
+      tasks: tasks.map(task => (task.id === taskId ? { ...task, ...changes } : task)),
+    }));
+  }
+
+  async function executeTask(task: Task, signal: AbortSignal): Promise<Partial<Task>> {
+    if (signal.aborted) {
+      return { status: 'cancelled' };
+    }
+    updateTask(task.id, { status: 'running' });
+    try {
+      await task.runTask({ signal, reportProgress: progress => updateTask(task.id, { progress }) });
+      return { status: 'done' };
+    } catch (error) {
+      return signal.aborted ? { status: 'cancelled' } : { status: 'failed', error };
+    }
+  }
+
+  async function enqueueTask(definition: TaskDefinition): Promise<Task> {
+    const task: Task = { ...definition, id: nextTaskId++, status: 'queued', progress: null };
+    const abortController = new AbortController();
+    abortControllers.set(task.id, abortController);
+    store.setState(({ tasks }) => ({ tasks: [...tasks, task] }));
+
+    const outcome = await getKindMutex(task.kind).runExclusive(() =>
+      executeTask(task, abortController.signal),
+    );
+    abortControllers.delete(task.id);
+    updateTask(task.id, outcome);
+    return { ...task, ...outcome };
+  }
+
+  function cancelTask(taskId: number): void {
+    abortControllers.get(taskId)?.abort();
+    if (store.getState().tasks.some(task => task.id === taskId && task.status === 'queued')) {
+      updateTask(taskId, { status: 'cancelled' });
+    }
+  }
+
+  return { store, enqueueTask, cancelTask };
+}
