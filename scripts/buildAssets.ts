@@ -1,0 +1,3 @@
+import { buildStaleAssets } from './assets/buildStaleAssets';
+
+void buildStaleAssets();

@@ -1,0 +1,75 @@
+import type { Locator } from '@formats/locator';
+import type { Placement, TurnDirection } from '@platform/viewer';
+
+import { estimateScreenLength, SECTION_END_OFFSET, type LayoutContext } from '../layout';
+import { PagedView } from './PagedView';
+
+export interface Page {
+  view: PagedView;
+  index: number;
+}
+
+/** The character count of a view that is prepared ahead. Most chapters are shorter. */
+const FULL_VIEW_LENGTH = 32_000;
+
+/** Lays out views. Layout time grows with the text, so a page that is needed now gets little. */
+export class PageLoader {
+  private readonly context: LayoutContext;
+  private readonly container: HTMLElement;
+
+  constructor(context: LayoutContext, container: HTMLElement) {
+    this.context = context;
+    this.container = container;
+  }
+
+  /** Lays out just enough text to complete the page at `locator`. */
+  loadPage(locator: Locator, placement: Placement): Promise<Page> {
+    return this.loadPageWithLength(locator, placement, estimateScreenLength(this.context.settings));
+  }
+
+  /** Loads the page after the last page of `view`, or the one before its first. */
+  async loadAdjacentPage(view: PagedView, direction: TurnDirection): Promise<Page | null> {
+    const { sectionIndex, visibleStartOffset } = view.content.slice;
+    if (direction === -1) {
+      const previous =
+        visibleStartOffset > 0
+          ? { sectionIndex, offset: visibleStartOffset - 1 }
+          : { sectionIndex: sectionIndex - 1, offset: SECTION_END_OFFSET };
+      return previous.sectionIndex >= 0 ? this.loadPage(previous, 'within') : null;
+    }
+    const next = view.content.isSectionEnd
+      ? { sectionIndex: sectionIndex + 1, offset: 0 }
+      : { sectionIndex, offset: view.endOffset };
+    const isInBook = next.sectionIndex < this.context.book.sectionCount;
+    return isInBook ? this.loadPageWithLength(next, 'top', FULL_VIEW_LENGTH) : null;
+  }
+
+  canExtendView({ content }: PagedView): boolean {
+    const { startOffset, endOffset } = content.index;
+    return !content.isSectionEnd && endOffset - startOffset < FULL_VIEW_LENGTH;
+  }
+
+  /** Returns a longer view that begins with the same pages as `view`. */
+  async loadExtendedView({ content }: PagedView): Promise<PagedView> {
+    const start = content.getLocator(content.index.startOffset);
+    return (await this.loadPageWithLength(start, 'top', FULL_VIEW_LENGTH)).view;
+  }
+
+  cloneView({ content }: PagedView): Promise<PagedView> {
+    return PagedView.createView(content.slice, this.context.settings, this.container);
+  }
+
+  private async loadPageWithLength(
+    locator: Locator,
+    placement: Placement,
+    length: number,
+  ): Promise<Page> {
+    const slice = await this.context.loadSlice({ locator, placement, length });
+    const view = await PagedView.createView(slice, this.context.settings, this.container);
+    if (view.content.isSectionEnd || view.endOffset > locator.offset || !view.sheet.isConnected) {
+      return { view, index: view.findPageIndex(locator.offset) };
+    }
+    view.disposeView();
+    return this.loadPageWithLength(locator, placement, 2 * (slice.endOffset - locator.offset));
+  }
+}

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'none'; script-src 'self' file:; img-src blob: data:; style-src 'unsafe-inline'"
+    />
+    <title>Worker</title>
+  </head>
+  <body>
+    <script src="../engineCheck.js"></script>
+    <script src="main.js"></script>
+  </body>
+</html>
