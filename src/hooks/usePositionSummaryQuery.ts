@@ -1,0 +1,20 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Book } from '@database/queries/books';
+import { restoreLocator } from '@services/publication/locators';
+import { summarizePosition, type PositionSummary } from '@services/publication/progress';
+
+import { useServices } from './useServices';
+
+/** Loads the chapter and the remaining length at the book's stored position. */
+export function usePositionSummaryQuery(book: Book): UseQueryResult<PositionSummary> {
+  const { publications } = useServices();
+  return useQuery({
+    queryKey: ['positionSummary', book.id, book.locator],
+    async queryFn() {
+      const publication = await publications.openPublication(book);
+      const locator = await restoreLocator(publication, book.locator);
+      return summarizePosition(publication.getIndex(), locator);
+    },
+  });
+}

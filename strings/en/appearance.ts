@@ -1,0 +1,20 @@
+export const appearance = {
+  title: 'Appearance',
+  colorScheme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  summary: { system: 'Follow system', light: 'Light', dark: 'Dark' },
+  accent: {
+    title: 'Accent colour',
+    ink: 'Ink',
+    teal: 'Teal',
+    moss: 'Moss',
+    amber: 'Amber',
+    rust: 'Rust',
+    berry: 'Berry',
+    violet: 'Violet',
+    wallpaper: 'Wallpaper',
+  },
+  pureBlack: 'Pure black',
+  pureBlackDescription: 'Black backgrounds in the dark theme',
+  dayPage: 'Page by day',
+  nightPage: 'Page by night',
+};

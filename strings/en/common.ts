@@ -1,0 +1,23 @@
+export const common = {
+  appName: 'Deckle',
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  moreOptions: 'More options',
+  open: 'Open',
+  retry: 'Retry',
+  percent: '%{value}%',
+  minutes: '%{minutes} min',
+  hours: '%{hours} h',
+  hoursAndMinutes: '%{hours} h %{minutes} min',
+  saveFailed: "That didn't work. Check that your phone has free space and try again.",
+  loadFailedTitle: "Couldn't load this",
+  loadFailedMessage: "Deckle couldn't read its storage. Nothing has been changed.",
+  oldWebViewTitle: 'An update is needed',
+  oldWebViewMessage:
+    'Deckle shows books with Android System WebView. Update it in your app store to version 110 or later.',
+};

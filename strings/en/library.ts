@@ -1,0 +1,17 @@
+export const library = {
+  title: 'Library',
+  search: 'Search library',
+  showAsGrid: 'Show as grid',
+  showAsList: 'Show as list',
+  continueReading: 'Continue reading',
+  emptyTitle: 'No books yet',
+  emptyMessage: 'Add your EPUB files.\nThey stay on this phone.',
+  noMatchesTitle: 'No matches',
+  noMatchesMessage: 'Try another title or author.',
+  unknownAuthor: 'Unknown author',
+  finished: 'Finished',
+  bookLabel: '%{title}, %{author}, %{format}, %{progress} read',
+  bookOptions: 'Options for %{title}',
+  deleteTitle: 'Delete this book?',
+  deleteMessage: '“%{title}” and your place in it will be removed from Deckle.',
+};

@@ -1,0 +1,5 @@
+export const more = {
+  title: 'More',
+  tagline: 'No account, no ads, no tracking.',
+  settings: 'Settings',
+};
