@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+
+import { Icon, type IconName } from '@components/Icon';
+import { LibraryScreen } from '@screens/library/LibraryScreen';
+import { MoreScreen } from '@screens/more/MoreScreen';
+import { getMessage, type MessageKey } from '@strings/messages';
+
+import { BottomBar } from './BottomBar';
+import type { HomeTabParamList } from './routes';
+
+interface Destination {
+  name: keyof HomeTabParamList;
+  titleKey: MessageKey;
+  icon: IconName;
+  component: ComponentType;
+}
+
+const DESTINATIONS: Destination[] = [
+  { name: 'Library', titleKey: 'library.title', icon: 'bookshelf', component: LibraryScreen },
+  { name: 'More', titleKey: 'more.title', icon: 'dots-horizontal', component: MoreScreen },
+];
+
+const Tabs = createBottomTabNavigator<HomeTabParamList>();
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <BottomBar {...props} />}
+    >
+      {DESTINATIONS.map(({ name, titleKey, icon, component }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: getMessage(titleKey),
+            tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

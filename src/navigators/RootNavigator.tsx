@@ -1,0 +1,51 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { AboutScreen } from '@screens/more/AboutScreen';
+import { ReaderScreen } from '@screens/reader/ReaderScreen';
+import { AppearanceScreen } from '@screens/settings/AppearanceScreen';
+import { useAppTheme, type AppTheme } from '@theme/appTheme';
+
+import { HomeTabs } from './HomeTabs';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ dark, colors }: AppTheme): Theme {
+  return {
+    dark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: colors.primary,
+      background: colors.surface,
+      card: colors.bar,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useAppTheme();
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      {/* Sheets and dialogs render here, so that they can use services and navigation. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={HomeTabs} />
+          <Stack.Screen
+            name="Reader"
+            component={ReaderScreen}
+            // On iOS 26 the back swipe would otherwise start anywhere and take over page turns.
+            options={{ animation: 'fade', fullScreenGestureEnabled: false }}
+          />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Appearance" component={AppearanceScreen} />
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { ListRow } from '@components/ListRow';
+import { Screen } from '@components/Screen';
+import { SectionHeading } from '@components/Typography';
+import { getMessage } from '@strings/messages';
+import { SPACING } from '@theme/tokens';
+
+import { AppearanceRow } from './components/AppearanceRow';
+import { Wordmark } from './components/Wordmark';
+
+export function MoreScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen hasBottomBar>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Wordmark caption={getMessage('more.tagline')} />
+
+        <SectionHeading>{getMessage('more.settings')}</SectionHeading>
+        <AppearanceRow />
+
+        <SectionHeading>{getMessage('common.appName')}</SectionHeading>
+        <ListRow
+          icon="information-outline"
+          tone="accent"
+          title={getMessage('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.lg },
+});

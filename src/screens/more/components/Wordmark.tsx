@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SecondaryText, SerifTitle } from '@components/Typography';
+import { getMessage } from '@strings/messages';
+import { SPACING } from '@theme/tokens';
+
+export function Wordmark({ caption }: { caption: string }): ReactElement {
+  return (
+    <View style={styles.wordmark}>
+      <SerifTitle variant="headlineLarge">{getMessage('common.appName')}</SerifTitle>
+      <SecondaryText>{caption}</SecondaryText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+});

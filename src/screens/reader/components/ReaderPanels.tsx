@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useReaderState } from '../hooks/useReader';
+import { DisplaySheet } from './display/DisplaySheet';
+import { ExternalLinkDialog } from './navigation/ExternalLinkDialog';
+import { FootnoteSheet } from './navigation/FootnoteSheet';
+import { ImageViewer } from './navigation/ImageViewer';
+import { RecentPositionsSheet } from './navigation/RecentPositionsSheet';
+
+export function ReaderPanels(): ReactElement | null {
+  const panel = useReaderState(state => state.panel);
+  switch (panel?.name) {
+    case 'display':
+      return <DisplaySheet />;
+    case 'externalLink':
+      return <ExternalLinkDialog url={panel.url} />;
+    case 'footnote':
+      return <FootnoteSheet text={panel.text} locator={panel.locator} />;
+    case 'image':
+      return <ImageViewer uri={panel.uri} description={panel.description} />;
+    case 'recentPositions':
+      return <RecentPositionsSheet />;
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsRendered } from '@hooks/useIsRendered';
+import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+
+import { AidChips } from './AidChips';
+import { SeekBar } from './SeekBar';
+import { SlidingBar } from './SlidingBar';
+import { Toolbar } from './Toolbar';
+import { useReaderState } from '../../hooks/useReader';
+import { AutoScrollControls } from '../comfort/AutoScrollControls';
+import { ReturnChip } from '../navigation/ReturnChip';
+
+/** The bottom bar, and the floating controls that sit above it while it is shown. */
+export function BottomDock(): ReactElement {
+  const isChromeVisible = useReaderState(state => state.isChromeVisible);
+  const isSearchOpen = useReaderState(state => state.isSearchOpen);
+  const insets = useSafeAreaInsets();
+  const marginBottom = useIsRendered(isChromeVisible) ? SPACING.md : insets.bottom + SPACING.xs;
+
+  return (
+    <View style={styles.dock}>
+      {!isSearchOpen && (
+        <View style={[styles.floatingControls, { marginBottom }]}>
+          <ReturnChip />
+          <AutoScrollControls />
+        </View>
+      )}
+      <SlidingBar edge="bottom" isVisible={isChromeVisible}>
+        <View style={styles.bar}>
+          <AidChips />
+          <SeekBar />
+          <Toolbar />
+        </View>
+      </SlidingBar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  floatingControls: { alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  bar: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+});

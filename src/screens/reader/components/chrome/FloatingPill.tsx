@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppTheme } from '@theme/appTheme';
+import { RADIUS, SHADOW, SPACING } from '@theme/tokens';
+
+/** A row of controls that floats over the page. */
+export function FloatingPill({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useAppTheme();
+  return <View style={[styles.pill, { backgroundColor: colors.bar }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+    boxShadow: SHADOW.floating,
+  },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { IconAction } from '@components/IconAction';
+import { OverflowMenu } from '@components/OverflowMenu';
+import { SecondaryText } from '@components/Typography';
+import { formatAuthor, formatChapterTitle } from '@strings/bookLabels';
+import { getMessage } from '@strings/messages';
+import { SPACING } from '@theme/tokens';
+
+import { SlidingBar } from './SlidingBar';
+import { useReader, useReaderState } from '../../hooks/useReader';
+
+export function TopBar(): ReactElement {
+  const isVisible = useReaderState(state => state.isChromeVisible);
+  return (
+    <SlidingBar edge="top" isVisible={isVisible}>
+      <TopBarContent />
+    </SlidingBar>
+  );
+}
+
+function TopBarContent(): ReactElement {
+  const navigation = useNavigation();
+  const { book, store, openPanel, startAutoScroll } = useReader();
+  const chapterTitle = useReaderState(state => formatChapterTitle(state.summary.chapter));
+
+  return (
+    <View style={styles.row}>
+      <IconAction
+        icon="arrow-left"
+        label={getMessage('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="titleMedium" numberOfLines={1}>
+          {book.title}
+        </Text>
+        <SecondaryText variant="bodySmall" numberOfLines={1}>
+          {chapterTitle || formatAuthor(book)}
+        </SecondaryText>
+      </View>
+      <IconAction
+        icon="magnify"
+        label={getMessage('reader.search.title')}
+        onPress={() => store.setState({ isSearchOpen: true, isChromeVisible: false })}
+      />
+      <OverflowMenu
+        items={[
+          {
+            icon: 'history',
+            title: getMessage('reader.recentPositions.title'),
+            onPress: () => openPanel({ name: 'recentPositions' }),
+          },
+          {
+            icon: 'chevron-double-down',
+            title: getMessage('reader.autoScroll.start'),
+            onPress: startAutoScroll,
+          },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, marginLeft: SPACING.sm },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { SegmentedControl, type SegmentedControlProps } from '@components/SegmentedControl';
+import { Slider, type SliderProps } from '@components/Slider';
+import { MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
+
+function SettingRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text aria-hidden variant="bodyMedium" style={styles.label}>
+        {label}
+      </Text>
+      <View style={styles.control}>{children}</View>
+    </View>
+  );
+}
+
+export function SliderRow(props: SliderProps): ReactElement {
+  return (
+    <SettingRow label={props.label}>
+      <Slider {...props} />
+      <Text aria-hidden variant="labelLarge" style={styles.value}>
+        {props.valueText}
+      </Text>
+    </SettingRow>
+  );
+}
+
+export function SegmentedRow<Option extends string>(
+  props: SegmentedControlProps<Option>,
+): ReactElement {
+  return (
+    <SettingRow label={props.label}>
+      <SegmentedControl {...props} style={styles.segments} />
+    </SettingRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large system text, the control wraps to a line of its own.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.lg,
+  },
+  label: { minWidth: 96 },
+  control: { flexGrow: 1, flexBasis: 220, flexDirection: 'row', alignItems: 'center' },
+  value: { minWidth: 52, textAlign: 'right' },
+  segments: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { SecondaryText } from '@components/Typography';
+import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
+import { formatChapterTitle } from '@strings/bookLabels';
+import { formatPercent } from '@strings/formatting';
+import { getMessage } from '@strings/messages';
+import { MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
+
+import { useReader, useReaderState } from '../../hooks/useReader';
+import { useStableInsets } from '../../hooks/useStableInsets';
+
+export const PAGE_MARGIN_HEIGHT = MIN_TOUCH_TARGET;
+
+/** The chapter's name. It is also how a screen reader, which cannot tap a zone, opens the chrome. */
+export function PageHeader(): ReactElement {
+  const { store } = useReader();
+  const chapterTitle = useReaderState(state => formatChapterTitle(state.summary.chapter));
+  const { top } = useStableInsets();
+  return (
+    <Pressable
+      role="button"
+      aria-label={getMessage('reader.showControls')}
+      onPress={() => store.setState({ isChromeVisible: true })}
+      style={[styles.margin, styles.header, { top }]}
+    >
+      <MarginText>{chapterTitle}</MarginText>
+    </Pressable>
+  );
+}
+
+export function PageFooter(): ReactElement {
+  const { book } = useReader();
+  const formatReadingTime = useReadingTimeFormatter(book.language);
+  const duration = useReaderState(state => formatReadingTime(state.summary.chapterRemainingLength));
+  const percent = useReaderState(state => formatPercent(state.summary.progress));
+  const isAtBookEnd = useReaderState(state => state.location?.isAtBookEnd);
+  const { bottom, left, right } = useStableInsets();
+  const paddingHorizontal = Math.max(SPACING.xl, left, right);
+
+  return (
+    <View style={[styles.margin, styles.footer, { bottom, paddingHorizontal }]}>
+      <MarginText>
+        {getMessage(isAtBookEnd ? 'reader.endOfBook' : 'reader.timeLeftInChapter', { duration })}
+      </MarginText>
+      <MarginText>{percent}</MarginText>
+    </View>
+  );
+}
+
+function MarginText({ children }: { children: string }): ReactElement {
+  return (
+    <SecondaryText variant="bodySmall" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+      {children}
+    </SecondaryText>
+  );
+}
+
+const styles = StyleSheet.create({
+  margin: {
+    position: 'absolute',
+    right: 0,
+    left: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: PAGE_MARGIN_HEIGHT,
+  },
+  header: { justifyContent: 'center', paddingHorizontal: 2 * SPACING.xl },
+  footer: { justifyContent: 'space-between', pointerEvents: 'none' },
+});
