@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { nativeAdapters } from '@native/nativeAdapters';
+
+import { App } from './App';
+
+registerRootComponent(() => createElement(App, { adapters: nativeAdapters }));

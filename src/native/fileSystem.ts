@@ -1,0 +1,64 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileSystem } from '@platform/fileSystem';
+
+import { getDataUri } from './dataDirectory';
+
+function findEntry(path: string): File | Directory | null {
+  const uri = getDataUri(path);
+  const { exists, isDirectory } = Paths.info(uri);
+  if (!exists) {
+    return null;
+  }
+  return isDirectory ? new Directory(uri) : new File(uri);
+}
+
+function getEntry(path: string): File | Directory {
+  const entry = findEntry(path);
+  if (!entry) {
+    throw new Error(`No file or directory at path "${path}"`);
+  }
+  return entry;
+}
+
+/** Deletes any entry at `path` and creates its parent directories. */
+export function prepareTargetFile(path: string): File {
+  findEntry(path)?.delete();
+  const file = new File(getDataUri(path));
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const fileSystem: FileSystem = {
+  getUri: getDataUri,
+  hasEntry: async path => findEntry(path) !== null,
+  getSizeBytes: async path => getEntry(path).size ?? 0,
+  getFreeSpaceBytes: async () => Paths.availableDiskSpace,
+  readText: async path => new File(getDataUri(path)).text(),
+  readBytes: async path => new File(getDataUri(path)).bytes(),
+  writeFile: async (path, content) => prepareTargetFile(path).write(content),
+  copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareTargetFile(path)),
+  deleteEntry: async path => findEntry(path)?.delete(),
+
+  async listDirectory(path) {
+    const directory = findEntry(path);
+    const entries = directory instanceof Directory ? directory.list() : [];
+    return entries.map(entry => ({ name: entry.name, isDirectory: entry instanceof Directory }));
+  },
+
+  async readRange(path, offset, length) {
+    const handle = new File(getDataUri(path)).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async moveEntry(sourcePath, targetPath) {
+    const source = getEntry(sourcePath);
+    const target = prepareTargetFile(targetPath);
+    await source.move(source instanceof Directory ? new Directory(target.uri) : target);
+  },
+};

@@ -1,0 +1,31 @@
+// Replaces the libraries that contain native code, and nothing of the app's own.
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./imageManipulator'));
+jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
+jest.mock('@pchmn/expo-material3-theme', () => ({ isDynamicThemeSupported: false }));
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-zip-archive', () => jest.requireActual('./zipArchive'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Without native layout, FlashList measures every view as empty and renders no item.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 120, height: 200 }),
+}));
+
+// Hermes has no Buffer. Seeing Node's, @exodus/bytes would take Expo's TextDecoder for a complete one.
+const nodeBuffer = globalThis.Buffer;
+globalThis.Buffer = undefined;
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;

@@ -1,0 +1,17 @@
+import { createNodeZipArchive } from '@dev/adapters/node/zipArchive';
+
+const zipArchive = createNodeZipArchive(absolutePath => absolutePath);
+
+export async function listContents(source: string) {
+  const entries = await zipArchive.listEntries(source);
+  return entries.map(({ name, sizeBytes, isEncrypted }) => ({
+    path: name,
+    size: sizeBytes,
+    isEncrypted,
+    isDirectory: false,
+  }));
+}
+
+export function unzip(source: string, target: string, { entries }: { entries: string[] }) {
+  return zipArchive.extractEntries(source, entries, target);
+}
