@@ -1,0 +1,48 @@
+import type { CDPSession, Page } from '@playwright/test';
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+const STEP_COUNT = 8;
+
+/** Sends real touch input, which Playwright offers only for taps. */
+export class Finger {
+  private readonly page: Page;
+  private session?: CDPSession;
+  private position: Point = { x: 0, y: 0 };
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  async pressAt(point: Point) {
+    this.position = point;
+    await this.dispatchTouch('touchStart', [point]);
+  }
+
+  async moveTo(target: Point) {
+    const { x, y } = this.position;
+    for (let step = 1; step <= STEP_COUNT; step++) {
+      const fraction = step / STEP_COUNT;
+      this.position = { x: x + (target.x - x) * fraction, y: y + (target.y - y) * fraction };
+      await this.dispatchTouch('touchMove', [this.position]);
+    }
+  }
+
+  async releaseTouch() {
+    await this.dispatchTouch('touchEnd', []);
+  }
+
+  async swipeBetween(start: Point, end: Point) {
+    await this.pressAt(start);
+    await this.moveTo(end);
+    await this.releaseTouch();
+  }
+
+  async dispatchTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) {
+    this.session ??= await this.page.context().newCDPSession(this.page);
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}
