@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@platform/system';
 
 /** The first element of every query key. A change to a topic refetches its queries. */
-export type DataTopic = 'books' | 'recentPositions';
+export type DataTopic = 'annotations' | 'books' | 'flashcards' | 'stats' | 'recentPositions';
 
 export interface DataChanges {
   notifyChange(...topics: DataTopic[]): void;

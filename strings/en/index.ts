@@ -6,8 +6,11 @@ import { display } from './display';
 import { importing } from './importing';
 import { library } from './library';
 import { more } from './more';
+import { network } from './network';
+import { notes } from './notes';
 import { reader } from './reader';
 import { recovery } from './recovery';
+import { tasks } from './tasks';
 
 export const en = {
   about,
@@ -18,6 +21,9 @@ export const en = {
   importing,
   library,
   more,
+  network,
+  notes,
   reader,
   recovery,
+  tasks,
 };
