@@ -6,6 +6,7 @@ import { Portal } from 'react-native-paper';
 import { AboutScreen } from '@screens/more/AboutScreen';
 import { ReaderScreen } from '@screens/reader/ReaderScreen';
 import { AppearanceScreen } from '@screens/settings/AppearanceScreen';
+import { TasksScreen } from '@screens/tasks/TasksScreen';
 import { useAppTheme, type AppTheme } from '@theme/appTheme';
 
 import { HomeTabs } from './HomeTabs';
@@ -42,6 +43,7 @@ export function RootNavigator(): ReactElement {
             // On iOS 26 the back swipe would otherwise start anywhere and take over page turns.
             options={{ animation: 'fade', fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="Tasks" component={TasksScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
         </Stack.Navigator>

@@ -12,6 +12,7 @@ export type RootStackParamList = {
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
   /** `passage` is shown without replacing the stored reading position. */
   Reader: { bookId: string; passage?: StoredLocator };
+  Tasks: undefined;
   About: undefined;
   Appearance: undefined;
 };

@@ -10,6 +10,7 @@ import { LIBRARY_PREFERENCES } from '@services/preferences/libraryPreferences';
 import { getMessage } from '@strings/messages';
 
 import { AllBooks } from './components/AllBooks';
+import { LibraryMenu } from './components/LibraryMenu';
 
 export function LibraryScreen(): ReactElement {
   const [query, setQuery] = useState('');
@@ -24,6 +25,7 @@ export function LibraryScreen(): ReactElement {
           label={getMessage(isGrid ? 'library.showAsList' : 'library.showAsGrid')}
           onPress={() => updatePreferences({ displayMode: isGrid ? 'list' : 'grid' })}
         />
+        <LibraryMenu />
       </SearchBar>
       <View style={styles.content}>
         <AllBooks query={query.trim()} />

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ListRow } from '@components/ListRow';
 import { Screen } from '@components/Screen';
 import { SectionHeading } from '@components/Typography';
+import { TasksRow } from '@screens/tasks/components/TasksRow';
 import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
@@ -17,6 +18,7 @@ export function MoreScreen(): ReactElement {
     <Screen hasBottomBar>
       <ScrollView contentContainerStyle={styles.content}>
         <Wordmark caption={getMessage('more.tagline')} />
+        <TasksRow />
 
         <SectionHeading>{getMessage('more.settings')}</SectionHeading>
         <AppearanceRow />

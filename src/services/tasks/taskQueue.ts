@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { memoize } from 'lodash-es';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type TaskKind = 'import';
+export type TaskKind = 'import' | 'delete' | 'index';
 
 export type TaskStatus = 'queued' | 'running' | 'done' | 'failed' | 'cancelled';
 
@@ -39,10 +39,17 @@ export interface TaskQueue {
   /** Resolves with the task in its final status, and never rejects. */
   enqueueTask(definition: TaskDefinition): Promise<Task>;
   cancelTask(taskId: number): void;
+  /** Replaces a failed or cancelled task with a new run of its definition. */
+  retryTask(task: Task): Promise<Task>;
+  clearFinishedTasks(): void;
 }
 
 export function isTaskActive({ status }: Task): boolean {
   return status === 'queued' || status === 'running';
+}
+
+export function isTaskRetryable({ status }: Task): boolean {
+  return status === 'failed' || status === 'cancelled';
 }
 
 /** Tasks of one kind run in order. Tasks of different kinds run concurrently. */
@@ -92,5 +99,14 @@ export function createTaskQueue(): TaskQueue {
     }
   }
 
-  return { store, enqueueTask, cancelTask };
+  function retryTask({ id, kind, subject, runTask }: Task): Promise<Task> {
+    store.setState(({ tasks }) => ({ tasks: tasks.filter(task => task.id !== id) }));
+    return enqueueTask({ kind, subject, runTask });
+  }
+
+  function clearFinishedTasks(): void {
+    store.setState(({ tasks }) => ({ tasks: tasks.filter(isTaskActive) }));
+  }
+
+  return { store, enqueueTask, cancelTask, retryTask, clearFinishedTasks };
 }

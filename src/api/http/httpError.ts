@@ -1,0 +1,40 @@
+export type HttpErrorCode =
+  | 'offline'
+  | 'invalid-url'
+  | 'unreachable'
+  | 'timeout'
+  | 'size-limit'
+  | 'redirect-limit'
+  | 'unauthorized'
+  | 'not-found'
+  | 'rate-limited'
+  | 'server-error'
+  | 'unexpected-response';
+
+/** `message` never contains a URL's path or query, because they can hold a secret. */
+export class HttpError extends Error {
+  readonly code: HttpErrorCode;
+
+  constructor(code: HttpErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'HttpError';
+    this.code = code;
+  }
+}
+
+const ERROR_CODES_BY_STATUS: Record<number, HttpErrorCode | undefined> = {
+  401: 'unauthorized',
+  403: 'unauthorized',
+  404: 'not-found',
+  408: 'timeout',
+  410: 'not-found',
+  429: 'rate-limited',
+};
+
+export function createStatusError(status: number): HttpError {
+  const defaultCode = status >= 500 ? 'server-error' : 'unexpected-response';
+  return new HttpError(
+    ERROR_CODES_BY_STATUS[status] ?? defaultCode,
+    `Response status is ${status}, expected 2xx`,
+  );
+}
