@@ -1,4 +1,4 @@
-/** Dependencies that are published as ES modules, Flow or JSX, which Jest must transform. */
+/** Dependencies that are published as ES modules, Flow, JSX or assets, which Jest must transform. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -16,11 +16,14 @@ const TRANSFORMED_PACKAGES = [
   'dom[^/]*',
   'entities',
   'htmlparser2',
+  'image-dimensions',
   'lodash-es',
   'make-plural',
+  'open-dyslexic',
   'pretty-bytes',
   'react-error-boundary',
   'standard-navigation',
+  'yaml',
 ];
 
 const sharedConfig = {

@@ -1,0 +1,4 @@
+import { launchWebKit } from '../support/browserEngine';
+import { describeReaderPage } from '../support/describeReaderPage';
+
+describeReaderPage(launchWebKit);

@@ -1,0 +1,4 @@
+import { launchChromium } from './support/browserEngine';
+import { describeReaderPage } from './support/describeReaderPage';
+
+describeReaderPage(launchChromium);
