@@ -11,7 +11,7 @@ interface TabBarProps<Tab extends string> {
   tabs: readonly Tab[];
   selectedTab: Tab;
   getTabLabel(tab: Tab): string;
-  onSelect(tab: Tab): void;
+  onSelect(tab: NoInfer<Tab>): void;
 }
 
 /** Material's primary tabs, for the top of a screen or a sheet. They scroll if they do not fit. */

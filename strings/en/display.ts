@@ -48,6 +48,7 @@ export const display = {
   systemBrightness: 'Auto',
   useSystemBrightness: 'Use system brightness',
   warmth: 'Warm light',
+  autoScrollSpeed: 'Auto-scroll',
   bionic: 'Bionic reading',
   bionicDescription: 'Bold the start of each word',
   immersive: 'Immersive',

@@ -25,6 +25,10 @@ const SELECTION_ALPHA_HEX = '55';
 /** Set by `openBook`, which the app calls before any other function. */
 let parts: ReaderParts;
 
+function runAfterPaint(callback: () => void): void {
+  requestAnimationFrame(() => setTimeout(callback, 1));
+}
+
 /** Loading the font beforehand saves a layout in the fallback font. */
 function preloadFont({ fontFamily }: LayoutSettings): Promise<unknown> {
   const styles = fontFamily ? ['normal', 'italic'] : [];
@@ -61,7 +65,9 @@ const pageFunctions: ReaderPageFunctions = {
     document.documentElement.lang = book.language ?? '';
 
     const navigator = new Navigator({ book, settings: settings.layout, loadSlice }, locator);
-    navigator.events.on('location', ({ location, cause }) => host.reportLocation(location, cause));
+    navigator.events.on('location', ({ location, cause }) =>
+      runAfterPaint(() => host.reportLocation(location, cause)),
+    );
     navigator.events.on('error', error => host.reportError(String(error)));
     parts = {
       navigator,
@@ -72,6 +78,8 @@ const pageFunctions: ReaderPageFunctions = {
     handleInput(parts, host);
     trackSelection(navigator, host.reportSelection);
     applySettings(settings);
+    // A preloaded page may have no size yet, but its font and resources can be prepared.
+    void loadSlice({ locator, placement: 'top', length: 1 }).catch(() => {});
   },
   applySettings,
   setDecorations,

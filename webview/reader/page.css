@@ -13,6 +13,12 @@
 @import '@fontsource/opendyslexic/400-italic.css';
 @import '@fontsource/opendyslexic/700.css';
 
+/* The package's own rule limits the font to Latin characters. */
+@font-face {
+  font-family: 'STIX Two Math';
+  src: url('@fontsource/stix-two-math/files/stix-two-math-latin-400-normal.woff2');
+}
+
 body {
   position: fixed;
   inset: 0;

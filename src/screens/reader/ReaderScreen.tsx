@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { BookErrorState } from '@components/BookErrorState';
 import { Screen } from '@components/Screen';
 import { ScreenHeader } from '@components/ScreenHeader';
-import type { RootScreenProps, RootStackParamList } from '@navigators/routes';
+import type { StoredLocator } from '@formats/locator';
+import type { RootScreenProps } from '@navigators/routes';
 
 import { PageSkeleton } from './components/PageSkeleton';
 import { ReaderContent } from './components/ReaderContent';
@@ -12,14 +13,17 @@ import { ReaderContext } from './hooks/useReader';
 import { useReaderControllerQuery } from './hooks/useReaderControllerQuery';
 
 export function ReaderScreen({ route }: RootScreenProps<'Reader'>): ReactElement {
+  const { bookId, passage } = route.params;
   return (
     <ReaderThemeProvider>
-      <Reader key={JSON.stringify(route.params)} {...route.params} />
+      {bookId !== null && (
+        <Reader key={JSON.stringify([bookId, passage])} bookId={bookId} passage={passage} />
+      )}
     </ReaderThemeProvider>
   );
 }
 
-function Reader({ bookId, passage }: RootStackParamList['Reader']): ReactElement {
+function Reader({ bookId, passage }: { bookId: string; passage?: StoredLocator }): ReactElement {
   const controllerQuery = useReaderControllerQuery(bookId, passage);
 
   if (controllerQuery.isPending) {

@@ -19,14 +19,26 @@ export const MAX_MATCH_COUNT = 2000;
 const CONTEXT_BEFORE_LENGTH = 40;
 const CONTEXT_AFTER_LENGTH = 80;
 
-interface SearchableSection {
+export interface SearchableSection {
   text: string;
-  foldedText?: string;
+  foldedText: string;
 }
 
-const searchableSectionsByPublication = new WeakMap<Publication, SearchableSection[]>();
+/** Folds the whole text once, so that each query is a plain substring search. */
+export async function loadSearchableSections(
+  publication: Publication,
+  signal?: AbortSignal,
+): Promise<SearchableSection[]> {
+  const awaitCheckpoint = createCheckpoint(signal);
+  const sections: SearchableSection[] = [];
+  for (const text of await publication.loadSectionTexts(signal)) {
+    await awaitCheckpoint();
+    sections.push({ text, foldedText: foldText(text) });
+  }
+  return sections;
+}
 
-function createSnippet(text: string, startOffset: number, endOffset: number): Snippet {
+export function createSnippet(text: string, startOffset: number, endOffset: number): Snippet {
   const before = text.slice(Math.max(0, startOffset - CONTEXT_BEFORE_LENGTH), startOffset);
   const after = text.slice(endOffset, endOffset + CONTEXT_AFTER_LENGTH);
   const isAtParagraphStart = before.includes('\n') || startOffset <= CONTEXT_BEFORE_LENGTH;
@@ -41,27 +53,18 @@ function createSnippet(text: string, startOffset: number, endOffset: number): Sn
 }
 
 /** Returns the first `MAX_MATCH_COUNT` occurrences of `query`, in reading order. */
-export async function searchPublication(
-  publication: Publication,
-  query: string,
-  signal?: AbortSignal,
-): Promise<SearchMatch[]> {
+export function findMatches(sections: SearchableSection[], query: string): SearchMatch[] {
   const foldedQuery = foldText(query).replace(/ +/g, ' ').trim();
   if (foldedQuery === '') {
     return [];
   }
-  const sections: SearchableSection[] =
-    searchableSectionsByPublication.get(publication) ??
-    (await publication.loadSectionTexts(signal)).map(text => ({ text }));
-  searchableSectionsByPublication.set(publication, sections);
-
-  const awaitCheckpoint = createCheckpoint(signal);
   const matches: SearchMatch[] = [];
   for (const [sectionIndex, section] of sections.entries()) {
-    await awaitCheckpoint();
-    section.foldedText ??= foldText(section.text);
-    const getSourceOffset = createOffsetMapper(section.text);
     let foldedOffset = section.foldedText.indexOf(foldedQuery);
+    if (foldedOffset === -1) {
+      continue;
+    }
+    const getSourceOffset = createOffsetMapper(section.text);
     while (foldedOffset !== -1) {
       const start = { sectionIndex, offset: getSourceOffset(foldedOffset) };
       const end = { sectionIndex, offset: getSourceOffset(foldedOffset + foldedQuery.length) };

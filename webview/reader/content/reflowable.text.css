@@ -116,6 +116,11 @@
     --font-scale: 1;
   }
 
+  /* Brackets stretch only in a font with a MATH table, and Android has none. */
+  math {
+    font-family: 'STIX Two Math', math !important;
+  }
+
   a[data-link] {
     color: var(--accent-color) !important;
     cursor: pointer;

@@ -1,7 +1,7 @@
-import { searchPublication } from '../searchPublication';
+import { findMatches, loadSearchableSections } from '../searchPublication';
 
-function searchTexts(texts, query) {
-  return searchPublication({ loadSectionTexts: async () => texts }, query);
+async function searchTexts(texts, query) {
+  return findMatches(await loadSearchableSections({ loadSectionTexts: async () => texts }), query);
 }
 
 it.each([

@@ -12,7 +12,8 @@ import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
 import { LightSliders, SystemBrightnessButton } from './LightControls';
-import { SliderRow } from './SettingRows';
+import { PreferenceSlider } from './PreferenceSlider';
+import { ScreenSwitches } from './ScreenControls';
 import { useReader } from '../../hooks/useReader';
 
 export function ComfortTab(): ReactElement {
@@ -21,13 +22,7 @@ export function ComfortTab(): ReactElement {
   return (
     <>
       <LightSliders />
-      <SliderRow
-        label={getMessage('reader.autoScroll.title')}
-        valueText={String(preferences.autoScrollSpeed)}
-        range={AUTO_SCROLL_SPEED_RANGE}
-        value={preferences.autoScrollSpeed}
-        onChange={autoScrollSpeed => updatePreferences({ autoScrollSpeed })}
-      />
+      <PreferenceSlider name="autoScrollSpeed" range={AUTO_SCROLL_SPEED_RANGE} />
       <View style={styles.actions}>
         <SystemBrightnessButton />
         <Button
@@ -42,17 +37,7 @@ export function ComfortTab(): ReactElement {
         value={preferences.isBionicEnabled}
         onChange={isBionicEnabled => updatePreferences({ isBionicEnabled })}
       />
-      <SwitchRow
-        title={getMessage('display.immersive')}
-        description={getMessage('display.immersiveDescription')}
-        value={preferences.isImmersive}
-        onChange={isImmersive => updatePreferences({ isImmersive })}
-      />
-      <SwitchRow
-        title={getMessage('display.keepAwake')}
-        value={preferences.isKeepAwakeEnabled}
-        onChange={isKeepAwakeEnabled => updatePreferences({ isKeepAwakeEnabled })}
-      />
+      <ScreenSwitches />
     </>
   );
 }

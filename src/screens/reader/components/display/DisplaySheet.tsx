@@ -22,7 +22,7 @@ export function DisplaySheet(): ReactElement {
         tabs={TABS}
         selectedTab={selectedTab}
         getTabLabel={tab => getMessage(`display.tab.${tab}`)}
-        onSelect={tab => setSelectedTab(tab)}
+        onSelect={setSelectedTab}
       />
       <View style={styles.content}>
         {selectedTab === 'text' && <TextTab />}

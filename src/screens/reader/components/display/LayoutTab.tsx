@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SwitchRow } from '@components/SwitchRow';
 import { usePreferences } from '@hooks/usePreferences';
 import { PAGE_ANIMATIONS, READING_MODES } from '@platform/rpc/readerPage';
-import { ORIENTATION_LOCKS, READER_PREFERENCES } from '@services/preferences/readerPreferences';
+import { READER_PREFERENCES } from '@services/preferences/readerPreferences';
 import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
+import { OrientationRow } from './ScreenControls';
 import { SegmentedRow } from './SettingRows';
 
 export function LayoutTab(): ReactElement {
@@ -31,13 +32,7 @@ export function LayoutTab(): ReactElement {
           onChange={pageAnimation => updatePreferences({ pageAnimation })}
         />
       )}
-      <SegmentedRow
-        label={getMessage('display.orientation.title')}
-        options={ORIENTATION_LOCKS}
-        value={preferences.orientationLock}
-        getOptionLabel={option => getMessage(`display.orientation.${option}`)}
-        onChange={orientationLock => updatePreferences({ orientationLock })}
-      />
+      <OrientationRow />
       {isPaged && (
         <SwitchRow
           title={getMessage('display.twoColumns')}

@@ -2,21 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/Button';
-import { usePreferences } from '@hooks/usePreferences';
-import {
-  BRIGHTNESS_RANGE,
-  READER_PREFERENCES,
-  WARMTH_RANGE,
-} from '@services/preferences/readerPreferences';
+import { BRIGHTNESS_RANGE, WARMTH_RANGE } from '@services/preferences/readerPreferences';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
+import { PreferenceSlider } from './PreferenceSlider';
 import { SliderRow } from './SettingRows';
 import { useBrightness } from '../../hooks/useBrightness';
 
 export function LightSliders(): ReactElement {
-  const [{ warmth }, updatePreferences] = usePreferences(READER_PREFERENCES);
   const { level, isOverridden, setLevel } = useBrightness();
   return (
     <>
@@ -27,13 +22,7 @@ export function LightSliders(): ReactElement {
         value={level}
         onChange={setLevel}
       />
-      <SliderRow
-        label={getMessage('display.warmth')}
-        valueText={String(warmth)}
-        range={WARMTH_RANGE}
-        value={warmth}
-        onChange={newWarmth => updatePreferences({ warmth: newWarmth })}
-      />
+      <PreferenceSlider name="warmth" range={WARMTH_RANGE} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ReadingThemePicker } from '@components/ReadingThemePicker';
-import { usePreferences } from '@hooks/usePreferences';
+import { usePreferenceField, useUpdatePreferences } from '@hooks/usePreferences';
 import { TEXT_ALIGNMENTS } from '@platform/rpc/readerPage';
 import {
   FONT_SIZE_RANGE,
@@ -13,44 +13,37 @@ import { getMessage } from '@strings/messages';
 
 import { CustomColorFields } from './CustomColorFields';
 import { FontPicker } from './FontPicker';
-import { SegmentedRow, SliderRow } from './SettingRows';
+import { PreferenceSlider } from './PreferenceSlider';
+import { SegmentedRow } from './SettingRows';
 import { useThemeSlot } from '../../hooks/useReadingColors';
 
 export function TextTab(): ReactElement {
-  const [preferences, updatePreferences] = usePreferences(READER_PREFERENCES);
   const themeSlot = useThemeSlot();
+  const themeName = usePreferenceField(READER_PREFERENCES, themeSlot);
+  const alignment = usePreferenceField(READER_PREFERENCES, 'alignment');
+  const updatePreferences = useUpdatePreferences(READER_PREFERENCES);
   return (
     <>
       <ReadingThemePicker slot={themeSlot} />
-      {preferences[themeSlot] === 'custom' && <CustomColorFields />}
+      {themeName === 'custom' && <CustomColorFields />}
       <FontPicker />
-      <SliderRow
-        label={getMessage('display.fontSize')}
-        valueText={getMessage('display.fontSizeValue', { size: preferences.fontSize })}
+      <PreferenceSlider
+        name="fontSize"
         range={FONT_SIZE_RANGE}
-        value={preferences.fontSize}
-        onChange={fontSize => updatePreferences({ fontSize })}
+        formatValue={size => getMessage('display.fontSizeValue', { size })}
       />
-      <SliderRow
-        label={getMessage('display.lineSpacing')}
-        valueText={preferences.lineSpacing.toFixed(1)}
+      <PreferenceSlider
+        name="lineSpacing"
         range={LINE_SPACING_RANGE}
-        value={preferences.lineSpacing}
-        onChange={lineSpacing => updatePreferences({ lineSpacing })}
+        formatValue={value => value.toFixed(1)}
       />
-      <SliderRow
-        label={getMessage('display.margin')}
-        valueText={String(preferences.margin)}
-        range={MARGIN_RANGE}
-        value={preferences.margin}
-        onChange={margin => updatePreferences({ margin })}
-      />
+      <PreferenceSlider name="margin" range={MARGIN_RANGE} />
       <SegmentedRow
         label={getMessage('display.alignment.title')}
         options={TEXT_ALIGNMENTS}
-        value={preferences.alignment}
+        value={alignment}
         getOptionLabel={option => getMessage(`display.alignment.${option}`)}
-        onChange={alignment => updatePreferences({ alignment })}
+        onChange={option => updatePreferences({ alignment: option })}
       />
     </>
   );

@@ -31,7 +31,7 @@ export function ImageViewer({ uri, description }: ImageViewerProps): ReactElemen
       <ResumableZoom maxScale={MAX_SCALE} extendGestures>
         <Image
           source={uri}
-          alt={description}
+          accessibilityLabel={description}
           cachePolicy="none"
           allowDownscaling={false}
           draggable={false}

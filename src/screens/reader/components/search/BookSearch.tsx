@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,11 @@ import { ScreenSurface } from '@components/Screen';
 import { SearchBar } from '@components/SearchBar';
 import { useBackButton } from '@hooks/useBackButton';
 import type { Decoration } from '@platform/viewer';
-import { searchPublication, type SearchMatch } from '@services/search/searchPublication';
+import {
+  findMatches,
+  loadSearchableSections,
+  type SearchMatch,
+} from '@services/search/searchPublication';
 import { getMessage } from '@strings/messages';
 
 import { MatchStepper } from './MatchStepper';
@@ -32,14 +36,13 @@ export function BookSearch(): ReactElement {
   const { book, publication, store, jumpToLocator, setDecorations } = useReader();
   const [query, setQuery] = useState('');
   const [matchIndex, setMatchIndex] = useState<number | null>(null);
-  const matchesQuery = useQuery({
-    queryKey: ['bookSearch', book.id, query],
-    queryFn: ({ signal }) => searchPublication(publication, query, signal),
-    placeholderData: keepPreviousData,
+  const sectionsQuery = useQuery({
+    queryKey: ['searchableSections', book.id],
+    queryFn: ({ signal }) => loadSearchableSections(publication, signal),
     structuralSharing: false,
     gcTime: 0,
   });
-  const matches = matchesQuery.data ?? [];
+  const matches = findMatches(sectionsQuery.data ?? [], query);
 
   function showMatch(index: number): void {
     setMatchIndex(index);
@@ -70,7 +73,12 @@ export function BookSearch(): ReactElement {
             onChangeQuery={setQuery}
             onBack={closeSearch}
           />
-          <SearchResults query={query} matchesQuery={matchesQuery} onSelect={showMatch} />
+          <SearchResults
+            query={query}
+            matches={matches}
+            sectionsQuery={sectionsQuery}
+            onSelect={showMatch}
+          />
         </ScreenSurface>
       </View>
       {matchIndex !== null && (

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { BookErrorState } from '@components/BookErrorState';
 import { EmptyState } from '@components/EmptyState';
@@ -19,13 +18,19 @@ import { useReader } from '../../hooks/useReader';
 
 interface SearchResultsProps {
   query: string;
-  matchesQuery: UseQueryResult<SearchMatch[]>;
+  matches: SearchMatch[];
+  /** The load of the book's text. */
+  sectionsQuery: UseQueryResult;
   onSelect(matchIndex: number): void;
 }
 
-export function SearchResults({ query, matchesQuery, onSelect }: SearchResultsProps): ReactElement {
+export function SearchResults({
+  query,
+  matches,
+  sectionsQuery,
+  onSelect,
+}: SearchResultsProps): ReactElement {
   const { publication } = useReader();
-  const matches = matchesQuery.data ?? [];
 
   function renderMatch({ item, index }: { item: SearchMatch; index: number }): ReactElement {
     const chapter = findChapterAt(publication.getIndex(), item.range.start);
@@ -58,11 +63,11 @@ export function SearchResults({ query, matchesQuery, onSelect }: SearchResultsPr
       />
     );
   }
-  if (matchesQuery.isError) {
-    return <BookErrorState error={matchesQuery.error} onRetry={matchesQuery.refetch} />;
+  if (sectionsQuery.isError) {
+    return <BookErrorState error={sectionsQuery.error} onRetry={sectionsQuery.refetch} />;
   }
   if (matches.length === 0) {
-    return matchesQuery.isFetching ? (
+    return sectionsQuery.isFetching ? (
       <ListSkeleton />
     ) : (
       <EmptyState
@@ -79,9 +84,10 @@ export function SearchResults({ query, matchesQuery, onSelect }: SearchResultsPr
       <SecondaryText aria-live="polite" style={styles.count}>
         {getMessage(`reader.search.${countKey}`, { count: matches.length })}
       </SecondaryText>
-      <FlashList
+      <FlatList
         data={matches}
         renderItem={renderMatch}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       />

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, type ReactElement } from 'react';
 
 import { PageWebView } from '@components/PageWebView';
 import { showSnackbar } from '@components/SnackbarHost';
@@ -21,8 +21,8 @@ export function TextViewer(): ReactElement {
   const attachPage = useEffectEvent((page: ReaderPageFunctions) =>
     attachReaderPage(page, reader, settings, fileSystem),
   );
-  useEffect(() => (connection ? attachPage(connection.page) : undefined), [connection]);
-  useEffect(() => void connection?.page.applySettings(settings), [connection, settings]);
+  useLayoutEffect(() => (connection ? attachPage(connection.page) : undefined), [connection]);
+  useLayoutEffect(() => void connection?.page.applySettings(settings), [connection, settings]);
 
   function handleError(): void {
     reader.store.setState({ isChromeVisible: true });
