@@ -2,12 +2,15 @@ import mitt from 'mitt';
 
 import type { PlatformAdapters } from '@platform/adapters';
 import type { OrientationLock } from '@platform/display';
+import type { ExternalFile } from '@platform/documentPicker';
+import { createIncomingFileQueue } from '@platform/incomingFiles';
 
 const SYSTEM_BRIGHTNESS = 0.6;
 
 /** What the app has asked of the device. */
 interface DeviceState {
   isForeground: boolean;
+  isOnline: boolean;
   brightnessOverride: number | null;
   isKeptAwake: boolean;
   isNavigationBarHidden: boolean;
@@ -15,6 +18,8 @@ interface DeviceState {
   wallpaperColor: string | null;
   hapticTickCount: number;
   openedUrls: string[];
+  clipboardText: string;
+  sharedFiles: { path: string; mimeType: string }[];
 }
 
 /** The hardware of a phone, for tests to drive and inspect. The preview has it as `window.device`. */
@@ -22,17 +27,30 @@ export interface SimulatedDevice {
   state: DeviceState;
   adapters: Pick<
     PlatformAdapters,
-    'appLifecycle' | 'backButton' | 'display' | 'haptics' | 'urlOpener'
+    | 'appLifecycle'
+    | 'backButton'
+    | 'display'
+    | 'haptics'
+    | 'incomingFiles'
+    | 'networkState'
+    | 'clipboard'
+    | 'shareSheet'
+    | 'urlOpener'
   >;
   setForeground(isForeground: boolean): void;
+  setOnline(isOnline: boolean): void;
   pressBack(): void;
+  /** Hands files to the app, as Share and Open with do. */
+  sendFiles(files: ExternalFile[]): void;
 }
 
 export function createSimulatedDevice(): SimulatedDevice {
-  const events = mitt<{ foreground: boolean }>();
+  const events = mitt<{ foreground: boolean; online: boolean }>();
+  const incomingFiles = createIncomingFileQueue();
   const backListeners = new Set<() => void>();
   const state: DeviceState = {
     isForeground: true,
+    isOnline: true,
     brightnessOverride: null,
     isKeptAwake: false,
     isNavigationBarHidden: false,
@@ -40,6 +58,8 @@ export function createSimulatedDevice(): SimulatedDevice {
     wallpaperColor: '#8a5100',
     hapticTickCount: 0,
     openedUrls: [],
+    clipboardText: '',
+    sharedFiles: [],
   };
 
   function updateState(changes: Partial<DeviceState>): void {
@@ -52,8 +72,14 @@ export function createSimulatedDevice(): SimulatedDevice {
       updateState({ isForeground });
       events.emit('foreground', isForeground);
     },
+    setOnline(isOnline) {
+      updateState({ isOnline });
+      events.emit('online', isOnline);
+    },
     pressBack: () => [...backListeners].at(-1)?.(),
+    sendFiles: files => void incomingFiles.deliverFiles(files),
     adapters: {
+      incomingFiles,
       appLifecycle: {
         isForeground: () => state.isForeground,
         addListener(listener) {
@@ -76,7 +102,19 @@ export function createSimulatedDevice(): SimulatedDevice {
         setOrientationLock: async orientationLock => updateState({ orientationLock }),
         getWallpaperColor: () => state.wallpaperColor,
       },
+      networkState: {
+        isOnline: async () => state.isOnline,
+        addListener(listener) {
+          events.on('online', listener);
+          return () => events.off('online', listener);
+        },
+      },
       haptics: { playTick: () => updateState({ hapticTickCount: state.hapticTickCount + 1 }) },
+      clipboard: { copyText: async clipboardText => updateState({ clipboardText }) },
+      shareSheet: {
+        shareFile: async (path, mimeType) =>
+          updateState({ sharedFiles: [...state.sharedFiles, { path, mimeType }] }),
+      },
       urlOpener: { openUrl: async url => updateState({ openedUrls: [...state.openedUrls, url] }) },
     },
   };

@@ -20,8 +20,10 @@ export function createHeadlessEnvironment(
     ...nodeAdapters,
     ...device.adapters,
     crypto: portableCrypto,
-    documentPicker: { pickFiles: async () => [] },
+    documentPicker: { pickFiles: async () => [], pickDirectoryFiles: async () => null },
+    imagePicker: { pickImage: async () => null },
     preferences: createPreferences(nodeAdapters.preferenceStore),
+    viewCapture: { captureView: () => Promise.reject(new Error('Node renders no views')) },
     WebView: () => null,
   };
 }

@@ -9,8 +9,10 @@ import type { NodePreferenceStore } from '../adapters/node/preferenceStore';
 import type { SimulatedDevice } from '../adapters/simulatedDevice';
 import { getProfileFilesUrl } from '../addresses';
 import { documentPicker } from './documentPicker';
+import { createHttpTransport } from './httpTransport';
 import { IframeWebView } from './IframeWebView';
 import { connectToServer, createRemoteObject, type ServerConnection } from './serverConnection';
+import { createSharingAdapters } from './sharing';
 
 function createFileSystem(server: ServerConnection, profileName: string): FileSystem {
   const baseUrl = `${getProfileFilesUrl(profileName)}/`;
@@ -44,12 +46,16 @@ export async function createPreviewAdapters(
   device: SimulatedDevice,
 ): Promise<PlatformAdapters> {
   const server = connectToServer(profileName);
+  const fileSystem = createFileSystem(server, profileName);
   return {
     ...device.adapters,
+    ...createSharingAdapters(fileSystem, device),
     bundledAssets: createRemoteObject(server, 'bundledAssets'),
     crypto: portableCrypto,
     documentPicker,
-    fileSystem: createFileSystem(server, profileName),
+    fileSystem,
+    httpTransport: createHttpTransport(server),
+    imagePicker: { pickImage: async () => (await documentPicker.pickFiles()).at(0)?.uri ?? null },
     imageResizer: createRemoteObject(server, 'imageResizer'),
     preferenceStore: await createPreferenceStore(server),
     sqlDriver: {

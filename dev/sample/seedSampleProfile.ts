@@ -5,7 +5,11 @@ import { getLocatorAtProgress } from '@services/publication/progress';
 import { savePosition } from '@services/reading/savePosition';
 import { TEMPORARY_DIRECTORY } from '@services/storage/paths';
 
+import { importFormatSamples } from './importFormatSamples';
 import { buildSampleBooks } from './sampleBooks';
+import { seedAnnotations } from './seedAnnotations';
+import { seedReadingHistory } from './seedReadingHistory';
+import { seedShelves } from './seedShelves';
 
 /** In the order in which they were read, so the last one is offered under Continue reading. */
 const PROGRESS_BY_TITLE = {
@@ -40,6 +44,10 @@ async function seedReadingPositions({ database, publications }: Services): Promi
 }
 
 export async function seedSampleProfile(services: Services): Promise<void> {
+  await importFormatSamples(services);
   await importSampleBooks(services);
   await seedReadingPositions(services);
+  await seedShelves(services);
+  await seedAnnotations(services);
+  await seedReadingHistory(services);
 }

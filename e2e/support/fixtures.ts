@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
+import { LibraryDriver } from './LibraryDriver';
 import { ReaderDriver } from './ReaderDriver';
 
 interface Fixtures {
@@ -10,6 +11,7 @@ interface Fixtures {
   hasSampleLibrary: boolean;
   /** The launched app on a profile of its own. An uncaught error in it fails the test. */
   app: AppDriver;
+  library: LibraryDriver;
   reader: ReaderDriver;
 }
 
@@ -26,6 +28,7 @@ export const test = baseTest.extend<Fixtures>({
     await app.deleteProfile();
   },
 
+  library: ({ app }, provide) => provide(new LibraryDriver(app)),
   reader: ({ app }, provide) => provide(new ReaderDriver(app)),
 });
 

@@ -38,6 +38,7 @@ export const fileSystem: FileSystem = {
   readBytes: async path => new File(getDataUri(path)).bytes(),
   writeFile: async (path, content) => prepareTargetFile(path).write(content),
   copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareTargetFile(path)),
+  appendBytes: async (path, bytes) => new File(getDataUri(path)).write(bytes, { append: true }),
   deleteEntry: async path => findEntry(path)?.delete(),
 
   async listDirectory(path) {

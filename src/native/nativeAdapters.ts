@@ -5,9 +5,13 @@ import { crypto } from './crypto';
 import { display } from './display';
 import { documentPicker } from './documentPicker';
 import { fileSystem } from './fileSystem';
+import { imagePicker } from './imagePicker';
 import { imageResizer } from './imageResizer';
+import { incomingFiles } from './incomingFiles';
 import { NativeWebView } from './NativeWebView';
+import { httpTransport, networkState } from './network';
 import { preferenceStore } from './preferenceStore';
+import { clipboard, shareSheet, viewCapture } from './sharing';
 import { sqlDriver } from './sqlDriver';
 import { appLifecycle, backButton, haptics, urlOpener } from './system';
 import { zipArchive } from './zipArchive';
@@ -16,15 +20,22 @@ export const nativeAdapters: PlatformAdapters = {
   appLifecycle,
   backButton,
   bundledAssets,
+  clipboard,
   crypto,
   display,
   documentPicker,
   fileSystem,
   haptics,
+  httpTransport,
+  imagePicker,
   imageResizer,
+  incomingFiles,
+  networkState,
   preferenceStore,
+  shareSheet,
   sqlDriver,
   urlOpener,
+  viewCapture,
   zipArchive,
   WebView: NativeWebView,
 };

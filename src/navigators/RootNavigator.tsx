@@ -3,10 +3,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { BookDetailScreen } from '@screens/book/BookDetailScreen';
+import { EditBookScreen } from '@screens/book/EditBookScreen';
+import { FetchMetadataScreen } from '@screens/book/FetchMetadataScreen';
+import { EditFlashcardScreen } from '@screens/flashcards/EditFlashcardScreen';
+import { ReviewScreen } from '@screens/flashcards/ReviewScreen';
+import { IncomingFileReceiver } from '@screens/import/IncomingFileReceiver';
+import { AddBooksScreen } from '@screens/library/AddBooksScreen';
+import { ShelfScreen } from '@screens/library/ShelfScreen';
+import { SmartShelfEditorScreen } from '@screens/library/SmartShelfEditorScreen';
+import { TagsScreen } from '@screens/library/TagsScreen';
 import { AboutScreen } from '@screens/more/AboutScreen';
+import { QuoteCardScreen } from '@screens/quoteCard/QuoteCardScreen';
 import { ReaderScreen } from '@screens/reader/ReaderScreen';
 import { AppearanceScreen } from '@screens/settings/AppearanceScreen';
 import { TasksScreen } from '@screens/tasks/TasksScreen';
+import { YearReviewScreen } from '@screens/yearReview/YearReviewScreen';
 import { useAppTheme, type AppTheme } from '@theme/appTheme';
 
 import { HomeTabs } from './HomeTabs';
@@ -43,10 +55,22 @@ export function RootNavigator(): ReactElement {
             // On iOS 26 the back swipe would otherwise start anywhere and take over page turns.
             options={{ animation: 'fade', fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="BookDetail" component={BookDetailScreen} />
+          <Stack.Screen name="EditBook" component={EditBookScreen} />
+          <Stack.Screen name="FetchMetadata" component={FetchMetadataScreen} />
+          <Stack.Screen name="Shelf" component={ShelfScreen} />
+          <Stack.Screen name="AddBooks" component={AddBooksScreen} />
+          <Stack.Screen name="SmartShelfEditor" component={SmartShelfEditorScreen} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="Tasks" component={TasksScreen} />
+          <Stack.Screen name="QuoteCard" component={QuoteCardScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="EditFlashcard" component={EditFlashcardScreen} />
+          <Stack.Screen name="YearReview" component={YearReviewScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
         </Stack.Navigator>
+        <IncomingFileReceiver />
       </Portal.Host>
     </NavigationContainer>
   );

@@ -1,18 +1,50 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Label } from '@database/queries/labels';
+import type { SmartShelf } from '@database/queries/smartShelves';
 import type { StoredLocator } from '@formats/locator';
 
+export type LibraryTabParamList = {
+  All: undefined;
+  Collections: undefined;
+  SmartShelves: undefined;
+  ReadLater: undefined;
+};
+
+export type ShelfParams =
+  | { type: 'label'; label: Label }
+  | { type: 'smart'; shelfId: string }
+  | { type: 'series'; series: string }
+  | { type: 'search'; query: string };
+
 export type HomeTabParamList = {
-  Library: undefined;
+  Library: NavigatorScreenParams<LibraryTabParamList> | undefined;
+  Notes: undefined;
+  Stats: undefined;
   More: undefined;
 };
 
 export type RootStackParamList = {
   Home: NavigatorScreenParams<HomeTabParamList> | undefined;
-  /** `passage` is shown without replacing the stored reading position. */
-  Reader: { bookId: string; passage?: StoredLocator };
+  /**
+   * `passage` is shown without replacing the stored reading position. `bookId` is null only while
+   * the screen is preloaded and empty.
+   */
+  Reader: { bookId: string | null; passage?: StoredLocator };
+  BookDetail: { bookId: string };
+  EditBook: { bookId: string };
+  FetchMetadata: { bookId: string };
+  Shelf: ShelfParams;
+  AddBooks: { labelId: string };
+  /** Without `shelf`, it creates one. */
+  SmartShelfEditor: { shelf?: SmartShelf };
+  Tags: undefined;
   Tasks: undefined;
+  QuoteCard: { text: string; bookTitle: string; bookAuthor: string };
+  Review: undefined;
+  EditFlashcard: { flashcardId: string };
+  YearReview: { year: number };
   About: undefined;
   Appearance: undefined;
 };

@@ -22,6 +22,8 @@ export interface FileSystem {
   /** Returns fewer than `length` bytes at the end of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  /** Appends to a file that exists. */
+  appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Copies a file from outside the data directory, such as a `content://` URI. */
   copyFromUri(sourceUri: string, targetPath: string): Promise<void>;
   /** Moves a file or a directory. Replacing an existing target is not atomic. */

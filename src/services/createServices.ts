@@ -1,12 +1,16 @@
+import { createHttpClient, type HttpClient } from '@api/http/httpClient';
 import { openDatabase, type Database } from '@database/database';
 import migrations from '@database/migrations/bundle.json';
+import { logRequest } from '@database/queries/networkLog';
 import type { PlatformAdapters } from '@platform/adapters';
 
 import { createDataChanges, type DataChanges } from './dataChanges';
 import { createImporter, type Importer } from './import/importer';
+import { createPassageIndex, type PassageIndex } from './passageSearch/passageIndex';
 import type { Preferences } from './preferences/preferences';
 import { createPublications, type Publications } from './publication/publications';
 import { getDeviceId } from './startup/deviceId';
+import { createSessionTracker, type SessionTracker } from './stats/sessionTracker';
 import { createAssetInstaller, type AssetInstaller } from './storage/assetInstaller';
 import { cleanUpStorage } from './storage/cleanUpStorage';
 import { DATABASE_PATH } from './storage/paths';
@@ -23,8 +27,11 @@ export interface Services extends Environment {
   assetInstaller: AssetInstaller;
   database: Database;
   dataChanges: DataChanges;
+  httpClient: HttpClient;
   importer: Importer;
+  passageIndex: PassageIndex;
   publications: Publications;
+  sessionTracker: SessionTracker;
   taskQueue: TaskQueue;
   workerPage: WorkerPage;
 }
@@ -52,8 +59,10 @@ export async function createServices(environment: Environment): Promise<Services
   };
   const library = {
     ...core,
+    httpClient: createHttpClient(core, (host, purpose) => logRequest(core.database, host, purpose)),
     importer: createImporter(core),
     publications: createPublications(core),
+    sessionTracker: createSessionTracker(core),
   };
-  return library;
+  return { ...library, passageIndex: createPassageIndex(library) };
 }

@@ -1,18 +1,25 @@
 import type { Unsubscribe } from '@platform/system';
 
 /** The first element of every query key. A change to a topic refetches its queries. */
-export type DataTopic = 'annotations' | 'books' | 'flashcards' | 'stats' | 'recentPositions';
+export type DataTopic =
+  'annotations' | 'books' | 'passages' | 'flashcards' | 'stats' | 'recentPositions';
 
 export interface DataChanges {
   notifyChange(...topics: DataTopic[]): void;
   addListener(listener: (topic: DataTopic) => void): Unsubscribe;
 }
 
+/** Their queries include a book's title or finish time, so a change to `books` changes them too. */
+const BOOK_DEPENDENT_TOPICS: DataTopic[] = ['annotations', 'flashcards', 'stats'];
+
 export function createDataChanges(): DataChanges {
   const listeners = new Set<(topic: DataTopic) => void>();
   return {
     notifyChange(...topics) {
-      topics.forEach(topic => listeners.forEach(listener => listener(topic)));
+      const dependentTopics = topics.includes('books') ? BOOK_DEPENDENT_TOPICS : [];
+      new Set([...topics, ...dependentTopics]).forEach(topic =>
+        listeners.forEach(listener => listener(topic)),
+      );
     },
     addListener(listener) {
       listeners.add(listener);

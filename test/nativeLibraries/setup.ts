@@ -4,11 +4,25 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./imageManipulator'));
+jest.mock('expo-network', () => ({
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: () => ({ remove() {} }),
+}));
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  ...jest.requireActual('./incomingIntents').linking,
+}));
+jest.mock('expo-sharing', () => ({
+  ...jest.requireActual('expo-sharing'),
+  ...jest.requireActual('./incomingIntents').sharing,
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('@pchmn/expo-material3-theme', () => ({ isDynamicThemeSupported: false }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
 jest.mock('react-native-nitro-modules', () => ({}));
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-zip-archive', () => jest.requireActual('./zipArchive'));
 jest.mock(

@@ -39,6 +39,7 @@ export function createNodeFileSystem(resolvePath: PathResolver): FileSystem {
 
   return {
     deleteEntry,
+    appendBytes: async (path, bytes) => fs.appendFile(resolvePath(path), bytes),
     getUri: path => pathToFileURL(resolvePath(path)).href,
     hasEntry: async path => existsSync(resolvePath(path)),
     getSizeBytes: async path => measureEntry(resolvePath(path)),

@@ -4,6 +4,8 @@ import type { PlatformAdapters } from '@platform/adapters';
 
 import { nodeBundledAssets } from './bundledAssets';
 import { createNodeFileSystem, createPathResolver } from './fileSystem';
+import { createHttpRelay, type HttpRelay } from './httpRelay';
+import { nodeHttpTransport } from './httpTransport';
 import { createNodeImageResizer } from './imageResizer';
 import { createNodePreferenceStore, type NodePreferenceStore } from './preferenceStore';
 import { createNodeSqlDriver } from './sqlDriver';
@@ -11,8 +13,9 @@ import { createNodeZipArchive } from './zipArchive';
 
 export interface NodeAdapters extends Pick<
   PlatformAdapters,
-  'bundledAssets' | 'fileSystem' | 'imageResizer' | 'sqlDriver' | 'zipArchive'
+  'bundledAssets' | 'fileSystem' | 'httpTransport' | 'imageResizer' | 'sqlDriver' | 'zipArchive'
 > {
+  httpRelay: HttpRelay;
   preferenceStore: NodePreferenceStore;
 }
 
@@ -23,6 +26,8 @@ export function createNodeAdapters(dataDirectory: string): NodeAdapters {
   return {
     bundledAssets: nodeBundledAssets,
     fileSystem: createNodeFileSystem(resolvePath),
+    httpRelay: createHttpRelay(),
+    httpTransport: nodeHttpTransport,
     imageResizer: createNodeImageResizer(resolvePath),
     preferenceStore: createNodePreferenceStore(resolvePath),
     sqlDriver: createNodeSqlDriver(resolvePath),

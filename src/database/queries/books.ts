@@ -6,11 +6,19 @@ import { insertReadingState, tombstoneReadingState, type ReadingState } from './
 import { books } from '../tables/books';
 import { readingStates } from '../tables/readingStates';
 
-export type NewBook = Omit<typeof books.$inferSelect, keyof typeof syncColumns>;
+export type BookKeys = Pick<Book, 'titleKey' | 'titleSortKey' | 'authorKey' | 'seriesKey'>;
+
+export type NewBook = Omit<typeof books.$inferSelect, keyof typeof syncColumns | keyof BookKeys>;
+
+/** The fields that the user can edit. */
+export type BookDetails = Pick<
+  Book,
+  'title' | 'author' | 'series' | 'seriesIndex' | 'isbn' | 'language' | 'description'
+>;
 
 export type Book = typeof books.$inferSelect & ReadingState;
 
-const BOOK_COLUMNS = {
+export const BOOK_COLUMNS = {
   ...getTableColumns(books),
   locator: readingStates.locator,
   progress: readingStates.progress,
@@ -19,7 +27,11 @@ const BOOK_COLUMNS = {
   lastReadAt: readingStates.lastReadAt,
 };
 
-const ERASED_CONTENT: Partial<NewBook> = {
+const ERASED_CONTENT: Partial<NewBook> & BookKeys = {
+  titleKey: '',
+  titleSortKey: '',
+  authorKey: '',
+  seriesKey: '',
   title: '',
   author: '',
   coverPath: null,
@@ -50,7 +62,10 @@ export async function findBook({ orm }: QueryContext, bookId: string): Promise<B
 }
 
 /** Inserts `book` as unread, or replaces its tombstone. Call it inside a transaction. */
-export async function insertBook(transaction: QueryContext, book: NewBook): Promise<void> {
+export async function insertBook(
+  transaction: QueryContext,
+  book: NewBook & BookKeys,
+): Promise<void> {
   await transaction.orm
     .insert(books)
     .values({ ...book, updatedAt: DEFAULT_VALUES_UPDATED_AT, deviceId: transaction.deviceId })
@@ -59,6 +74,17 @@ export async function insertBook(transaction: QueryContext, book: NewBook): Prom
       set: { ...book, deletedAt: null, ...createEditStamp(transaction, books) },
     });
   await insertReadingState(transaction, book.id);
+}
+
+export async function updateBook(
+  context: QueryContext,
+  bookId: string,
+  changes: Partial<NewBook> & BookKeys,
+): Promise<void> {
+  await context.orm
+    .update(books)
+    .set({ ...changes, ...createEditStamp(context, books) })
+    .where(eq(books.id, bookId));
 }
 
 /** Call it inside a transaction. */

@@ -9,7 +9,7 @@ export type ReadingState = Pick<
   'locator' | 'progress' | 'status' | 'finishedAt' | 'lastReadAt'
 >;
 
-const UNREAD_STATE: ReadingState = {
+export const UNREAD_STATE: ReadingState = {
   locator: null,
   progress: 0,
   status: 'unread',

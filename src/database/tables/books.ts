@@ -21,7 +21,25 @@ export const books = sqliteTable(
     description: text(),
     sizeBytes: integer().notNull(),
     addedAt: integer().notNull(),
+    // Derived from the title, the author and the series, because SQLite folds only ASCII.
+    titleKey: text().notNull().default(''),
+    titleSortKey: text().notNull().default(''),
+    authorKey: text().notNull().default(''),
+    seriesKey: text().notNull().default(''),
     ...syncColumns,
   },
-  table => [index('books_added_at').on(table.addedAt)],
+  table => [
+    // Covers every filter and sort, so that a listing does not read the rows with their descriptions.
+    index('books_listing').on(
+      table.deletedAt,
+      table.id,
+      table.addedAt,
+      table.format,
+      table.titleKey,
+      table.titleSortKey,
+      table.authorKey,
+      table.seriesKey,
+      table.seriesIndex,
+    ),
+  ],
 );

@@ -5,7 +5,8 @@ import type { StoredLocator } from '@formats/locator';
 import { syncColumns } from '../syncColumns';
 import { books } from './books';
 
-export type BookStatus = 'unread' | 'reading' | 'finished' | 'abandoned';
+export const BOOK_STATUSES = ['unread', 'reading', 'finished', 'abandoned'] as const;
+export type BookStatus = (typeof BOOK_STATUSES)[number];
 
 /** Separate from `books`, so that a metadata edit cannot overwrite a newer position in a merge. */
 export const readingStates = sqliteTable(
@@ -21,5 +22,13 @@ export const readingStates = sqliteTable(
     lastReadAt: integer(),
     ...syncColumns,
   },
-  table => [index('reading_states_last_read_at').on(table.lastReadAt)],
+  table => [
+    index('reading_states_last_read_at').on(table.lastReadAt),
+    index('reading_states_listing').on(
+      table.bookId,
+      table.status,
+      table.lastReadAt,
+      table.progress,
+    ),
+  ],
 );

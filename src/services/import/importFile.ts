@@ -3,15 +3,18 @@ import { compact } from 'lodash-es';
 import type { Database } from '@database/database';
 import { findBook, insertBook, type NewBook } from '@database/queries/books';
 import { addJournalPaths, removeJournalPaths } from '@database/queries/fileJournal';
+import { getFormatForFileName } from '@formats/bookFormat';
 import { getBookOpenErrorCode, type BookOpenErrorCode } from '@formats/bookOpenError';
 import type { BookParser, ParserDependencies } from '@formats/bookParser';
 import { detectFormat } from '@formats/detectFormat';
-import { assertWithinLimit, MAX_FILE_SIZE_BYTES } from '@formats/limits';
+import { assertFileSize, assertWithinLimit } from '@formats/limits';
 import { openBookParser } from '@formats/openBookParser';
 import type { ExternalFile } from '@platform/documentPicker';
 
 import { getBookIdForHash } from './bookId';
 import { writeCoverThumbnail, type ThumbnailDependencies } from './coverThumbnail';
+import { createBookKeys } from '../library/bookKeys';
+import { tagImportedBook } from '../library/labels';
 import { deleteJournaledFiles } from '../storage/fileJournal';
 import { hashFile } from '../storage/hashing';
 import { getBookFilePath, getCoverPath } from '../storage/paths';
@@ -65,12 +68,13 @@ async function importThroughStaging(
   const { database, fileSystem } = dependencies;
   const reportedSizeBytes = file.sizeBytes ?? 0;
   const freeSpaceBytes = await fileSystem.getFreeSpaceBytes();
-  assertWithinLimit('file-size-limit', reportedSizeBytes, MAX_FILE_SIZE_BYTES);
+  assertFileSize(getFormatForFileName(file.name), reportedSizeBytes);
   assertWithinLimit('insufficient-storage', reportedSizeBytes, freeSpaceBytes);
 
   await fileSystem.copyFromUri(file.uri, staging.filePath);
   const sizeBytes = await fileSystem.getSizeBytes(staging.filePath);
-  assertWithinLimit('file-size-limit', sizeBytes, MAX_FILE_SIZE_BYTES);
+  const format = await detectFormat(staging.filePath, file.name, dependencies);
+  assertFileSize(format, sizeBytes);
 
   const sha256 = await hashFile(staging.filePath, dependencies, signal);
   const bookId = getBookIdForHash(sha256);
@@ -82,7 +86,6 @@ async function importThroughStaging(
     return { status: 'duplicate', fileName: file.name, bookId, title: existingBook.title };
   }
 
-  const format = await detectFormat(staging.filePath, file.name, dependencies);
   const parser = await openBookParser(format, staging, dependencies);
   const metadata = await parser.readMetadata();
   const hasCover = await stageThumbnail(parser, staging.thumbnailPath, dependencies);
@@ -93,7 +96,7 @@ async function importThroughStaging(
     sha256,
     format,
     sizeBytes,
-    title: metadata.title ?? file.name.replace(/(?<=.)\.[^.]+$/, ''),
+    title: metadata.title ?? file.name.replace(/(?<=.)(\.fb2)?\.[^.]+$/i, ''),
     author: metadata.authors.join(', '),
     isbn: metadata.isbn,
     language: metadata.language,
@@ -104,7 +107,7 @@ async function importThroughStaging(
     coverPath: hasCover ? getCoverPath(sha256) : null,
     addedAt: Date.now(),
   };
-  await commitBook(book, staging, dependencies);
+  await commitBook(book, metadata.subjects, staging, dependencies);
   return { status: 'imported', fileName: file.name, bookId, title: book.title };
 }
 
@@ -131,6 +134,7 @@ async function stageThumbnail(
 /** Moves the files first and commits the row last. In between, the journal lists the files. */
 async function commitBook(
   book: NewBook,
+  subjects: string[],
   staging: StagingPaths,
   dependencies: ImportDependencies,
 ): Promise<void> {
@@ -148,7 +152,8 @@ async function commitBook(
       await fileSystem.moveEntry(staging.thumbnailPath, book.coverPath);
     }
     await database.runTransaction(async transaction => {
-      await insertBook(transaction, book);
+      await insertBook(transaction, { ...book, ...createBookKeys(book) });
+      await tagImportedBook(transaction, book.id, subjects, dependencies.crypto);
       await removeJournalPaths(transaction, [book.filePath, ...pendingPaths]);
     });
   } catch (error) {

@@ -6,6 +6,10 @@ export const CACHE_VERSION = 'v1';
 export const DATABASE_DIRECTORY = 'database';
 export const DATABASE_PATH = `${DATABASE_DIRECTORY}/deckle.db`;
 
+/** A cache, which backup and sync leave out. */
+export const PASSAGE_INDEX_DIRECTORY = 'passage-index';
+export const PASSAGE_INDEX_PATH = `${PASSAGE_INDEX_DIRECTORY}/${CACHE_VERSION}/passages.db`;
+
 /** Emptied at every launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 

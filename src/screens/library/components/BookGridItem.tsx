@@ -5,59 +5,56 @@ import { Text } from 'react-native-paper';
 import { BookCover } from '@components/BookCover';
 import { Icon } from '@components/Icon';
 import { ProgressBar } from '@components/ProgressBar';
-import { Touchable } from '@components/Touchable';
 import { SecondaryText } from '@components/Typography';
-import type { Book } from '@database/queries/books';
-import { formatAuthor, formatBookFormat, formatBookLabel } from '@strings/bookLabels';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
 
+import { BookItemButton } from './BookItemButton';
+import { describeBookItem, type BookItemProps } from './describeBookItem';
+import { SelectionMark } from './SelectionMark';
 import { GRID_CELL_PADDING } from '../hooks/useGridLayout';
 
-export interface BookItemProps {
-  book: Book;
-  onOpen(): void;
-  onShowActions(): void;
-}
-
 export function BookGridItem({
-  book,
   coverWidth,
-  onOpen,
-  onShowActions,
+  ...props
 }: BookItemProps & { coverWidth: number }): ReactElement {
   const { colors } = useAppTheme();
+  const { book, isSelected } = props;
+  const { isSeries, title, author, badge } = describeBookItem(book);
   return (
-    <Touchable
-      aria-label={formatBookLabel(book)}
-      onPress={onOpen}
-      onLongPress={onShowActions}
-      style={styles.item}
-    >
+    <BookItemButton {...props} style={styles.item}>
       <BookCover book={book} width={coverWidth}>
-        <Text variant="labelSmall" allowFontScaling={false} style={styles.formatBadge}>
-          {formatBookFormat(book)}
+        <Text
+          variant="labelSmall"
+          allowFontScaling={false}
+          style={[
+            styles.badge,
+            isSeries && { backgroundColor: colors.primary, color: colors.onPrimary },
+          ]}
+        >
+          {badge}
         </Text>
-        {book.status === 'finished' && (
+        {book.status === 'finished' && !isSeries && (
           <View style={[styles.finishedBadge, { backgroundColor: colors.primary }]}>
             <Icon name="check" size={14} color={colors.onPrimary} />
           </View>
         )}
+        {isSelected && <SelectionMark />}
       </BookCover>
-      <ProgressBar progress={book.progress} style={styles.progress} />
+      <ProgressBar progress={book.progress} style={[styles.progress, isSeries && styles.hidden]} />
       <Text variant="labelLarge" numberOfLines={1} style={styles.title}>
-        {book.title}
+        {title}
       </Text>
       <SecondaryText variant="bodySmall" numberOfLines={1}>
-        {formatAuthor(book)}
+        {author}
       </SecondaryText>
-    </Touchable>
+    </BookItemButton>
   );
 }
 
 const styles = StyleSheet.create({
   item: { padding: GRID_CELL_PADDING, paddingBottom: SPACING.sm, borderRadius: RADIUS.chip },
-  formatBadge: {
+  badge: {
     position: 'absolute',
     top: 6,
     left: 6,
@@ -68,7 +65,14 @@ const styles = StyleSheet.create({
     color: '#ffffff',
     fontSize: 10,
   },
-  finishedBadge: { position: 'absolute', top: 6, right: 6, padding: 3, borderRadius: RADIUS.pill },
+  finishedBadge: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+  },
   progress: { height: 3, marginTop: 6, marginBottom: SPACING.xs },
+  hidden: { opacity: 0 },
   title: { fontSize: 13 },
 });

@@ -1,55 +1,59 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { BookCover } from '@components/BookCover';
-import { IconAction } from '@components/IconAction';
 import { ProgressBar } from '@components/ProgressBar';
-import { Touchable } from '@components/Touchable';
 import { SecondaryText } from '@components/Typography';
-import { formatAuthor, formatBookFormat, formatBookLabel } from '@strings/bookLabels';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
 
-import type { BookItemProps } from './BookGridItem';
+import { BookItemButton } from './BookItemButton';
+import { describeBookItem, type BookItemProps } from './describeBookItem';
+import { SelectionMark } from './SelectionMark';
 import { GRID_CELL_PADDING } from '../hooks/useGridLayout';
 
-export function BookListItem({ book, onOpen, onShowActions }: BookItemProps): ReactElement {
+interface BookListItemProps extends BookItemProps {
+  /** A control at the end of the row. */
+  children?: ReactNode;
+}
+
+export function BookListItem({ children, ...props }: BookListItemProps): ReactElement {
   const { colors } = useAppTheme();
-  const isFinished = book.status === 'finished';
+  const { book, isSelected } = props;
+  const { isSeries, title, author, badge } = describeBookItem(book);
+  const hasEnded = book.status === 'finished' || book.status === 'abandoned';
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={formatBookLabel(book)}
-        onPress={onOpen}
-        onLongPress={onShowActions}
-        style={[styles.row, styles.book]}
-      >
-        <BookCover book={book} width={56} />
+      <BookItemButton {...props} style={[styles.row, styles.book]}>
+        <BookCover book={book} width={56}>
+          {isSelected && <SelectionMark />}
+        </BookCover>
         <View style={styles.fill}>
           <Text variant="titleMedium" numberOfLines={2}>
-            {book.title}
+            {title}
           </Text>
-          <SecondaryText numberOfLines={1}>{formatAuthor(book)}</SecondaryText>
+          <SecondaryText numberOfLines={1}>{author}</SecondaryText>
           <View style={[styles.row, styles.status]}>
             <Text variant="labelMedium" style={{ color: colors.primary }}>
-              {formatBookFormat(book)}
+              {badge}
             </Text>
-            <ProgressBar progress={book.progress} style={styles.fill} />
-            <SecondaryText variant="bodySmall" style={styles.percent}>
-              {isFinished ? getMessage('library.finished') : formatPercent(book.progress)}
-            </SecondaryText>
+            {!isSeries && (
+              <>
+                <ProgressBar progress={book.progress} style={styles.fill} />
+                <SecondaryText variant="bodySmall" style={styles.percent}>
+                  {hasEnded
+                    ? getMessage(`library.statuses.${book.status}`)
+                    : formatPercent(book.progress)}
+                </SecondaryText>
+              </>
+            )}
           </View>
         </View>
-      </Touchable>
-      <IconAction
-        icon="dots-vertical"
-        color={colors.onSurfaceVariant}
-        label={getMessage('library.bookOptions', { title: book.title })}
-        onPress={onShowActions}
-      />
+      </BookItemButton>
+      {children}
     </View>
   );
 }

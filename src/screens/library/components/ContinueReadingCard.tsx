@@ -26,9 +26,11 @@ export function ContinueReadingCard({ book }: { book: Book }): ReactElement {
   const details = summary
     ? [
         formatChapterTitle(summary.chapter),
-        getMessage('reader.timeLeftInChapter', {
-          duration: formatReadingTime(summary.chapterRemainingLength),
-        }),
+        summary.page
+          ? getMessage('reader.pageOfTotal', summary.page)
+          : getMessage('reader.timeLeftInChapter', {
+              duration: formatReadingTime(summary.chapterRemainingLength),
+            }),
       ]
     : [formatAuthor(book)];
 

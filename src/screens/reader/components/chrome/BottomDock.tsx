@@ -1,20 +1,18 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsRendered } from '@hooks/useIsRendered';
 import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
 
-import { AidChips } from './AidChips';
-import { SeekBar } from './SeekBar';
 import { SlidingBar } from './SlidingBar';
-import { Toolbar } from './Toolbar';
 import { useReaderState } from '../../hooks/useReader';
 import { AutoScrollControls } from '../comfort/AutoScrollControls';
+import { NextBookOffer } from '../navigation/NextBookOffer';
 import { ReturnChip } from '../navigation/ReturnChip';
 
 /** The bottom bar, and the floating controls that sit above it while it is shown. */
-export function BottomDock(): ReactElement {
+export function BottomDock({ children }: { children: ReactNode }): ReactElement {
   const isChromeVisible = useReaderState(state => state.isChromeVisible);
   const isSearchOpen = useReaderState(state => state.isSearchOpen);
   const insets = useSafeAreaInsets();
@@ -24,16 +22,13 @@ export function BottomDock(): ReactElement {
     <View style={styles.dock}>
       {!isSearchOpen && (
         <View style={[styles.floatingControls, { marginBottom }]}>
+          <NextBookOffer />
           <ReturnChip />
           <AutoScrollControls />
         </View>
       )}
       <SlidingBar edge="bottom" isVisible={isChromeVisible}>
-        <View style={styles.bar}>
-          <AidChips />
-          <SeekBar />
-          <Toolbar />
-        </View>
+        <View style={styles.bar}>{children}</View>
       </SlidingBar>
     </View>
   );

@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { memoize } from 'lodash-es';
+
+import { createOpenLibraryApp } from './openLibrary';
+
+type AppFactory = () => RequestListener;
+
+/** To add a stand-in server, map each host name that it answers to its Express app's factory. */
+const APP_FACTORIES_BY_HOSTNAME = new Map<string, AppFactory>([
+  ['openlibrary.org', createOpenLibraryApp],
+  ['covers.openlibrary.org', createOpenLibraryApp],
+]);
+
+/** Serves `app` on a free loopback port until the process exits, and returns its origin. */
+export async function startLoopbackServer(app: RequestListener): Promise<string> {
+  const server = createServer(app).listen(0, '127.0.0.1').unref();
+  await once(server, 'listening');
+  return `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+}
+
+const startStandInServer = memoize((createApp: AppFactory) => startLoopbackServer(createApp()));
+
+/** Returns the loopback origin of the stand-in for `hostname`, which starts on first use. */
+export async function findStandInOrigin(hostname: string): Promise<string | null> {
+  const createApp = APP_FACTORIES_BY_HOSTNAME.get(hostname);
+  return createApp ? startStandInServer(createApp) : null;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { useIsOnline } from '@hooks/useIsOnline';
+import { getMessage } from '@strings/messages';
+import { useAppTheme } from '@theme/appTheme';
+import { RADIUS, SPACING } from '@theme/tokens';
+
+import { Icon } from './Icon';
+
+/** Belongs under the header of a screen that needs the network. It renders nothing while online. */
+export function OfflineBanner(): ReactElement | null {
+  const { colors } = useAppTheme();
+  const isOnline = useIsOnline();
+
+  if (isOnline) {
+    return null;
+  }
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: colors.secondaryContainer }]}>
+      <Icon name="cloud-off-outline" size={20} color={colors.onSecondaryContainer} />
+      <Text variant="labelLarge" style={{ color: colors.onSecondaryContainer }}>
+        {getMessage('network.errors.offline.title')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.card,
+  },
+});

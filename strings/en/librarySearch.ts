@@ -1,0 +1,20 @@
+export const librarySearch = {
+  books: 'Books',
+  notes: 'Your notes',
+  passages: 'Inside your books',
+  allBooks: 'Show all matching books',
+  morePassages: '%{count} more in this book',
+  resultsFor: '“%{query}”',
+  noMatchesTitle: 'No matches',
+  noMatchesMessage: 'Try another title, author, tag or phrase.',
+  unindexedCount: {
+    one: '1 book isn’t indexed yet, so its text wasn’t searched.',
+    other: '%{count} books aren’t indexed yet, so their text wasn’t searched.',
+  },
+  indexNow: 'Index now',
+  indexing: 'Indexing %{number} of %{total}',
+  taskSubject: 'Your books',
+  indexFailed: 'Some books couldn’t be indexed. %{reason}',
+  indexDamaged: 'The search index couldn’t be read. Your books and notes are unaffected.',
+  rebuildIndex: 'Rebuild',
+};
