@@ -16,6 +16,7 @@ const TRANSFORMED_PACKAGES = [
   'dom[^/]*',
   'entities',
   'htmlparser2',
+  'iconv-lite',
   'image-dimensions',
   'lodash-es',
   'make-plural',

@@ -1,8 +1,22 @@
+import { range } from 'lodash-es';
+
 import { findBook } from '@database/queries/books';
-import { getBookOpenErrorCode } from '@formats/bookOpenError';
+import { getBookKind } from '@formats/bookFormat';
+import { getBookOpenErrorCode, type BookOpenErrorCode } from '@formats/bookOpenError';
+import type { Publication } from '@formats/publication';
 import type { Services } from '@services/createServices';
 
 import { describeLocalFile } from './headlessEnvironment';
+
+const IMPORT_STATUSES: Partial<Record<BookOpenErrorCode, string>> = {
+  'drm-protected': 'drm-protected',
+  'encrypted-archive': 'password-required',
+};
+
+async function listPageNames(publication: Publication): Promise<string[]> {
+  const sections = await Promise.all(range(publication.sectionCount).map(publication.loadSection));
+  return sections.flatMap(section => section.resourcePaths);
+}
 
 async function describeBook(
   bookId: string,
@@ -16,16 +30,19 @@ async function describeBook(
     title: book.title,
     author: book.author,
     language: book.language,
+    series: book.series,
     hasCover: book.coverPath !== null,
     tocEntryCount: publication.structure.tableOfContents.length,
     sectionCount: publication.sectionCount,
+    pageCount: publication.structure.isPageBased ? publication.sectionCount : null,
+    pageNames: getBookKind(book.format) === 'comic' ? await listPageNames(publication) : undefined,
     text: (await publication.loadSectionTexts()).join('\n'),
   };
 }
 
 function describeFailure(error: unknown): Record<string, unknown> {
   const errorCode = getBookOpenErrorCode(error);
-  const importStatus = errorCode === 'drm-protected' ? errorCode : 'parse-error';
+  const importStatus = IMPORT_STATUSES[errorCode] ?? 'parse-error';
   return { importStatus, errorCode, error: String(error) };
 }
 

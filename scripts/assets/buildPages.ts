@@ -41,7 +41,7 @@ export async function buildPages(): Promise<void> {
     format: 'iife',
     target: MINIMUM_ENGINES,
     assetNames: 'fonts/[name]',
-    loader: { '.text.css': 'text', '.woff2': 'file', '.woff': 'empty' },
+    loader: { '.text.css': 'text', '.woff2': 'file', '.woff': 'empty', '.wasm': 'binary' },
   });
 
   const entries: Zippable = {};

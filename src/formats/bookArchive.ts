@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { sumBy } from 'lodash-es';
 
 import type { ZipEntry } from '@platform/zipArchive';
 
@@ -10,7 +11,6 @@ import {
   MAX_ARCHIVE_ENTRY_COUNT,
   MAX_DOCUMENT_SIZE_BYTES,
 } from './limits';
-import { normalizePath } from './resourcePath';
 
 /** A zip archive within the size limits, whose entries are extracted on demand. */
 export interface BookArchive {
@@ -26,6 +26,12 @@ function getLookupKey(path: string): string {
   return path.normalize('NFC').toLowerCase();
 }
 
+/** False for a name that could be written outside the output directory, such as `../name`. */
+export function isSafeEntryName(name: string): boolean {
+  const segments = name.split(/[/\\]/);
+  return segments[0] !== '' && !segments.includes('..');
+}
+
 export async function openBookArchive(
   { filePath, resourceDirectory }: BookFile,
   { fileSystem, zipArchive }: ParserDependencies,
@@ -35,9 +41,11 @@ export async function openBookArchive(
   const maxExpandedSizeBytes = getMaxExpandedSizeBytes(await fileSystem.getSizeBytes(filePath));
   assertWithinLimit('entry-count-limit', allEntries.length, MAX_ARCHIVE_ENTRY_COUNT);
   assertWithinLimit('expanded-size-limit', expandedSizeBytes, maxExpandedSizeBytes);
+  if (allEntries.some(entry => entry.isEncrypted)) {
+    throw new BookOpenError('encrypted-archive', 'Archive has encrypted entries');
+  }
 
-  // A name that normalization changes, such as ../name, could be written outside the directory.
-  const entries = allEntries.filter(entry => normalizePath(entry.name) === entry.name);
+  const entries = allEntries.filter(entry => isSafeEntryName(entry.name));
   const entriesByName = new Map(entries.map(entry => [entry.name, entry]));
   const entriesByLookupKey = new Map(entries.map(entry => [getLookupKey(entry.name), entry]));
   const extractedNames = new Set<string>();
@@ -51,6 +59,8 @@ export async function openBookArchive(
     return extractionMutex.runExclusive(async () => {
       const pendingNames = entryNames.filter(name => !extractedNames.has(name));
       if (pendingNames.length > 0) {
+        const sizeBytes = sumBy(pendingNames, name => findEntry(name)?.sizeBytes ?? 0);
+        assertWithinLimit('insufficient-storage', sizeBytes, await fileSystem.getFreeSpaceBytes());
         await zipArchive.extractEntries(filePath, pendingNames, resourceDirectory);
         pendingNames.forEach(name => extractedNames.add(name));
       }

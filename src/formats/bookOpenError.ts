@@ -2,9 +2,13 @@ export type BookOpenErrorCode =
   | 'unsupported-format'
   | 'corrupt-file'
   | 'drm-protected'
+  | 'encrypted-archive'
+  | 'unknown-encoding'
+  | 'empty-book'
   | 'missing-file'
   | 'insufficient-storage'
   | 'file-size-limit'
+  | 'kindle-size-limit'
   | 'document-size-limit'
   | 'entry-count-limit'
   | 'expanded-size-limit'
@@ -13,8 +17,8 @@ export type BookOpenErrorCode =
 export class BookOpenError extends Error {
   readonly code: BookOpenErrorCode;
 
-  constructor(code: BookOpenErrorCode, message: string) {
-    super(message);
+  constructor(code: BookOpenErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
     this.name = 'BookOpenError';
     this.code = code;
   }
@@ -29,4 +33,11 @@ export function getBookOpenErrorCode(error: unknown): BookOpenErrorCode {
   }
   const cause = error instanceof Error ? error.cause : undefined;
   return DISK_FULL_PATTERN.test(`${error} ${cause}`) ? 'insufficient-storage' : 'corrupt-file';
+}
+
+/** Types what a parser throws for a damaged file, such as the `RangeError` of a `DataView`. */
+export function convertToBookOpenError(error: unknown): BookOpenError {
+  return error instanceof BookOpenError
+    ? error
+    : new BookOpenError(getBookOpenErrorCode(error), String(error), { cause: error });
 }

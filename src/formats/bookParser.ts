@@ -37,6 +37,8 @@ export interface BookStructure {
   /** All entries in document order. */
   tableOfContents: TocEntry[];
   readingDirection: ReadingDirection;
+  /** True if each section is one page, so that progress counts pages and not characters. */
+  isPageBased?: boolean;
 }
 
 /** What each format implements. Import calls only `readMetadata` and `extractCover`. */
@@ -61,4 +63,21 @@ export interface ParserDependencies extends Pick<
   'crypto' | 'fileSystem' | 'zipArchive'
 > {
   workerPage: WorkerJobRunner;
+}
+
+/** The parsed text of a format that has to be read as a whole. */
+export interface BookContent extends Pick<BookParser, 'convertSection'> {
+  structure: BookStructure;
+}
+
+/** Defers `parseContent` to the first use, so that an import does not run it. */
+export function createLazyContent(
+  parseContent: () => Promise<BookContent>,
+): Pick<BookParser, 'readStructure' | 'convertSection'> {
+  let content: BookContent | undefined;
+  const loadContent = async (): Promise<BookContent> => (content ??= await parseContent());
+  return {
+    readStructure: async () => (await loadContent()).structure,
+    convertSection: async sectionIndex => (await loadContent()).convertSection(sectionIndex),
+  };
 }

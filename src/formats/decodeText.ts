@@ -21,6 +21,7 @@ export function decodeMarkup(bytes: Uint8Array): string {
 
 function getDetectionSample(bytes: Uint8Array): Uint8Array {
   const firstNonAsciiIndex = bytes.findIndex(byte => byte > 0x7f);
-  const startIndex = Math.max(0, firstNonAsciiIndex);
+  // An even index, or UTF-16 without a byte-order mark would appear to have the other byte order.
+  const startIndex = Math.max(0, firstNonAsciiIndex - (firstNonAsciiIndex % 2));
   return bytes.subarray(startIndex, startIndex + SAMPLE_SIZE_BYTES);
 }

@@ -1,7 +1,10 @@
 /** A position in a publication's plain text. It does not depend on any display setting. */
 export interface Locator {
   readonly sectionIndex: number;
-  /** UTF-16 code units from the start of the section's text. */
+  /**
+   * UTF-16 code units from the start of the section's text. On a comic page, which has no text,
+   * it is the distance from the top in ten-thousandths of the page's height.
+   */
   readonly offset: number;
 }
 

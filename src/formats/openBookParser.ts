@@ -1,11 +1,23 @@
 import type { BookFormat } from './bookFormat';
 import type { BookFile, BookParser, ParserDependencies } from './bookParser';
+import { openCbr, openCbz } from './comic/openComic';
 import { openEpub } from './epub/openEpub';
+import { openFb2 } from './fb2/openFb2';
+import { openMarkdown } from './markdown/openMarkdown';
+import { openMobi } from './mobi/openMobi';
+import { openText } from './text/openText';
 
 type ParserFactory = (file: BookFile, dependencies: ParserDependencies) => Promise<BookParser>;
 
 const PARSER_FACTORIES: Record<BookFormat, ParserFactory> = {
   epub: openEpub,
+  mobi: openMobi,
+  azw3: openMobi,
+  fb2: openFb2,
+  txt: openText,
+  md: openMarkdown,
+  cbz: openCbz,
+  cbr: openCbr,
 };
 
 export function openBookParser(

@@ -14,6 +14,7 @@ export interface PublicationIndex {
   sectionLengths: number[];
   /** In reading order. */
   chapters: Chapter[];
+  isPageBased?: BookStructure['isPageBased'];
 }
 
 /** An opened book of any format. Sections are converted on first use and then cached. */

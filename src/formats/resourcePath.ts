@@ -48,6 +48,16 @@ export function getFileExtension(path: string): string {
   return /\.([^./]+)$/.exec(path)?.[1].toLowerCase() ?? '';
 }
 
+/** Returns `jpg` for a missing or unknown `mediaType`. */
+export function getImageExtension(mediaType: string | undefined): string {
+  return /^image\/(png|gif|webp|svg|bmp)/.exec(mediaType ?? '')?.[1] ?? 'jpg';
+}
+
+/** True for what operating systems add to directories and archives, such as `__MACOSX/._1.jpg`. */
+export function isHiddenPath(path: string): boolean {
+  return /(^|[/\\])(\.[^./\\]|__MACOSX[/\\]|@eaDir[/\\])/.test(path);
+}
+
 function joinPath(basePath: string, relativePath: string): string | null {
   const baseDirectory = basePath.slice(0, basePath.lastIndexOf('/') + 1);
   return normalizePath(relativePath.startsWith('/') ? relativePath : baseDirectory + relativePath);

@@ -42,6 +42,20 @@ export interface Section {
   fixedPageSize: PageSize | null;
 }
 
+export const EMPTY_SECTION: Section = {
+  xhtml: '',
+  text: '',
+  stylesheets: [],
+  resourcePaths: [],
+  anchors: [],
+  auxiliaryRanges: [],
+  splitPoints: [],
+  fixedPageSize: null,
+};
+
+/** Text without chapters is cut into sections of about this many characters. */
+export const TARGET_SECTION_LENGTH = 100_000;
+
 /** A part of a section, as a well-formed document. */
 export interface SectionSlice extends TextRange {
   xhtml: string;

@@ -13,6 +13,18 @@ export const bookErrors = {
     title: 'This book is DRM-protected',
     detail: "Only the seller's app can open it.",
   },
+  'encrypted-archive': {
+    title: 'This file is password-protected',
+    detail: 'Save a copy without the password and import that.',
+  },
+  'unknown-encoding': {
+    title: "Can't read this text",
+    detail: "Deckle doesn't recognise its encoding. Save it as UTF-8 and try again.",
+  },
+  'empty-book': {
+    title: 'Nothing to read in this file',
+    detail: 'It has no text and no pages.',
+  },
   'missing-file': {
     title: "This book's file is missing",
     detail: 'Import it again to carry on where you left off.',
@@ -25,9 +37,13 @@ export const bookErrors = {
     title: 'This file is too large',
     detail: 'The limit is 2 GB.',
   },
+  'kindle-size-limit': {
+    title: 'This file is too large',
+    detail: 'The limit for a Kindle book is 500 MB.',
+  },
   'document-size-limit': {
     title: 'This text is too large',
-    detail: 'The limit for one text file or chapter is 100 MB.',
+    detail: 'The limit for one text file, chapter or page is 100 MB.',
   },
   'entry-count-limit': {
     title: 'This book has too many parts',

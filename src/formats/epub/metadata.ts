@@ -1,5 +1,6 @@
 import type { Document, Element, ParentNode } from 'domhandler';
 
+import { parseSeries } from '../bookMetadata';
 import type { BookMetadata } from '../bookParser';
 import { extractPlainText } from '../html/sanitizeMarkup';
 import { parseIsbn } from '../isbn';
@@ -56,9 +57,5 @@ function readSeries(metadata: ParentNode): Pick<BookMetadata, 'series' | 'series
   const position = collection
     ? getRefinements(metadata, collection, 'group-position')[0]
     : getNamedMetaContent(metadata, 'calibre:series_index');
-  const seriesIndex = parseFloat(position ?? '');
-  return {
-    series: series || null,
-    seriesIndex: series && Number.isFinite(seriesIndex) ? seriesIndex : null,
-  };
+  return parseSeries(series, position);
 }

@@ -15,6 +15,13 @@ export interface ReferenceResolver {
   readStylesheet(path: string): Promise<string>;
 }
 
+/** For markup that can refer to nothing outside itself. */
+export const NULL_RESOLVER: ReferenceResolver = {
+  resolveResource: () => null,
+  resolveLink: () => null,
+  readStylesheet: async () => '',
+};
+
 interface SourceDocument {
   markup: string;
   path: string;

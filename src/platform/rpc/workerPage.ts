@@ -1,7 +1,25 @@
+import type { ZipEntry } from '../zipArchive';
+
 export const MAX_CHUNK_SIZE_BYTES = 1024 * 1024;
 
+export interface RarListing {
+  /** The files in archive order. `headerIndex` counts directories too. */
+  entries: (ZipEntry & { headerIndex: number })[];
+  isSolid: boolean;
+  hasEncryptedHeaders: boolean;
+}
+
+/** The input file is a RAR archive. It stays open across the jobs that pass one `archiveId`. */
+export interface RarFunctions {
+  listRarEntries(archiveId: string): Promise<RarListing>;
+  /** Unpacks one entry in the page's memory, and returns its size in bytes. */
+  unpackRarEntry(archiveId: string, headerIndex: number): Promise<number>;
+  /** Returns at most `MAX_CHUNK_SIZE_BYTES` bytes of that entry as base64. */
+  readRarOutputChunk(offset: number): Promise<string>;
+}
+
 /** Functions of the hidden page, for work that needs a browser engine. */
-export interface WorkerPageFunctions {
+export interface WorkerPageFunctions extends RarFunctions {
   /** Renders the job's input file, an SVG image, and returns a base64 JPEG. */
   rasterizeSvg(widthPx: number): Promise<string>;
 }

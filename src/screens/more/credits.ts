@@ -14,8 +14,14 @@ export const CREDITS: Credit[] = [
     notice: '© Braille Institute of America. SIL Open Font License 1.1',
   },
   { name: 'OpenDyslexic', notice: '© Abbie Gonzalez. SIL Open Font License 1.1' },
+  { name: 'STIX Two Math', notice: '© The STIX Fonts Project Authors. SIL Open Font License 1.1' },
   { name: 'Material Design Icons', notice: '© Pictogrammers. Apache License 2.0' },
   { name: 'React Native', notice: '© Meta Platforms, Inc. MIT License' },
   { name: 'Expo', notice: '© 650 Industries, Inc. MIT License' },
+  {
+    name: 'UnRAR',
+    notice:
+      '© Alexander Roshal. UnRAR source code may be used in any software to handle RAR archives without limitations free of charge, but cannot be used to develop RAR (WinRAR) compatible archiver and to re-create RAR compression algorithm, which is proprietary. Distribution of modified UnRAR source code in separate form or as a part of other software is permitted, provided that full text of this paragraph, starting from "UnRAR source code" words, is included in license, or in documentation if license is not available, and in source code comments of resulting package.',
+  },
   { name: 'SQLite', notice: 'Public domain' },
 ];

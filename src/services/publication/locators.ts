@@ -28,6 +28,9 @@ export async function restoreLocator(
   }
   const sectionIndex = Math.min(storedLocator.sectionIndex, publication.sectionCount - 1);
   const { text } = await publication.loadSection(sectionIndex);
+  if (publication.structure.isPageBased && text === '') {
+    return { sectionIndex, offset: storedLocator.offset };
+  }
   return resolveStoredLocator({ ...storedLocator, sectionIndex }, text);
 }
 

@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { Book } from '@database/queries/books';
-import { BookOpenError } from '@formats/bookOpenError';
+import { BookOpenError, convertToBookOpenError } from '@formats/bookOpenError';
 import type { BookParser, ParserDependencies } from '@formats/bookParser';
 import { openBookParser } from '@formats/openBookParser';
 import type { Publication, PublicationIndex } from '@formats/publication';
@@ -54,13 +54,20 @@ export async function openCachedPublication(
       if (!parser && !(await fileSystem.hasEntry(filePath))) {
         throw new BookOpenError('missing-file', `Book file "${filePath}" does not exist`);
       }
-      parser ??= await openBookParser(format, { filePath, resourceDirectory }, dependencies);
-      return task(parser);
+      try {
+        parser ??= await openBookParser(format, { filePath, resourceDirectory }, dependencies);
+        return await task(parser);
+      } catch (error) {
+        throw convertToBookOpenError(error);
+      }
     });
   }
 
   async function parseOutline(bookParser: BookParser): Promise<Outline> {
     const newOutline = createOutline(await bookParser.readStructure());
+    if (newOutline.sectionLengths.length === 0) {
+      throw new BookOpenError('empty-book', `Book file "${filePath}" has no sections`);
+    }
     await writeCacheFile(fileSystem, outlinePath, newOutline);
     return newOutline;
   }

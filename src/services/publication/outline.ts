@@ -55,5 +55,6 @@ export function buildIndex({ structure, sectionLengths, tocOffsets }: Outline): 
       (length, index) => length ?? Math.ceil(sectionSourceSizes[index] * charactersPerSourceUnit),
     ),
     chapters: chapters.sort((first, second) => compareLocators(first.start, second.start)),
+    isPageBased: structure.isPageBased,
   };
 }

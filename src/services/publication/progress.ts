@@ -12,14 +12,21 @@ export function getCharacterPosition(
 }
 
 export function getProgress(index: PublicationIndex, locator: Locator): number {
+  if (index.isPageBased) {
+    return (locator.sectionIndex + 1) / index.sectionLengths.length;
+  }
   const totalLength = sum(index.sectionLengths);
   return totalLength === 0 ? 0 : clamp(getCharacterPosition(index, locator) / totalLength, 0, 1);
 }
 
 export function getLocatorAtProgress(
-  { sectionLengths }: PublicationIndex,
+  { sectionLengths, isPageBased }: PublicationIndex,
   progress: number,
 ): Locator {
+  if (isPageBased) {
+    const pageNumber = Math.max(1, Math.round(progress * sectionLengths.length));
+    return { sectionIndex: pageNumber - 1, offset: 0 };
+  }
   let offset = Math.round(progress * sum(sectionLengths));
   let sectionIndex = 0;
   while (sectionIndex < sectionLengths.length - 1 && offset >= sectionLengths[sectionIndex]) {
@@ -48,6 +55,8 @@ export interface PositionSummary {
   chapter: Chapter | null;
   chapterRemainingLength: number;
   bookRemainingLength: number;
+  /** Null unless the book is page-based. */
+  page: { number: number; total: number } | null;
 }
 
 export function summarizePosition(index: PublicationIndex, locator: Locator): PositionSummary {
@@ -60,5 +69,8 @@ export function summarizePosition(index: PublicationIndex, locator: Locator): Po
     chapter: findChapterAt(index, locator),
     chapterRemainingLength: Math.max(0, chapterEnd - position),
     bookRemainingLength: Math.max(0, bookEnd - position),
+    page: index.isPageBased
+      ? { number: locator.sectionIndex + 1, total: index.sectionLengths.length }
+      : null,
   };
 }
