@@ -4,6 +4,9 @@ import type { ComponentType, ReactElement } from 'react';
 import { Icon, type IconName } from '@components/Icon';
 import { LibraryScreen } from '@screens/library/LibraryScreen';
 import { MoreScreen } from '@screens/more/MoreScreen';
+import { NotesScreen } from '@screens/notes/NotesScreen';
+import { usePreloadedReader } from '@screens/reader/hooks/usePreloadedReader';
+import { StatsScreen } from '@screens/stats/StatsScreen';
 import { getMessage, type MessageKey } from '@strings/messages';
 
 import { BottomBar } from './BottomBar';
@@ -18,12 +21,15 @@ interface Destination {
 
 const DESTINATIONS: Destination[] = [
   { name: 'Library', titleKey: 'library.title', icon: 'bookshelf', component: LibraryScreen },
+  { name: 'Notes', titleKey: 'notes.title', icon: 'marker', component: NotesScreen },
+  { name: 'Stats', titleKey: 'stats.title', icon: 'chart-box-outline', component: StatsScreen },
   { name: 'More', titleKey: 'more.title', icon: 'dots-horizontal', component: MoreScreen },
 ];
 
 const Tabs = createBottomTabNavigator<HomeTabParamList>();
 
 export function HomeTabs(): ReactElement {
+  usePreloadedReader();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

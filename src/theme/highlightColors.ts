@@ -6,3 +6,5 @@ export const HIGHLIGHT_COLOR_VALUES: Record<HighlightColor, string> = {
   blue: '#58a6f0',
   pink: '#f283b4',
 };
+
+export const ON_HIGHLIGHT_COLOR = '#1b1b1f';

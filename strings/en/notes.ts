@@ -46,6 +46,7 @@ export const notes = {
   export: {
     markdown: 'Export as Markdown',
     csv: 'Export as CSV',
+    abbreviation: { markdown: 'MD', csv: 'CSV' },
     fileName: 'Deckle notes %{date}',
     nothingToExport: 'There are no notes to export.',
     column: {

@@ -10,6 +10,7 @@ import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
 import { AppearanceRow } from './components/AppearanceRow';
+import { ReadingGoalRow } from './components/ReadingGoalRow';
 import { Wordmark } from './components/Wordmark';
 
 export function MoreScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function MoreScreen(): ReactElement {
 
         <SectionHeading>{getMessage('more.settings')}</SectionHeading>
         <AppearanceRow />
+        <ReadingGoalRow />
 
         <SectionHeading>{getMessage('common.appName')}</SectionHeading>
         <ListRow

@@ -1,3 +1,4 @@
+import type { Annotation } from '@database/queries/annotations';
 import type { ReadingDirection } from '@formats/bookParser';
 import type { Locator } from '@formats/locator';
 import type {
@@ -6,6 +7,7 @@ import type {
   TextSelection,
   Viewer,
   ViewerLocation,
+  ViewerRect,
 } from '@platform/viewer';
 
 import type { PositionSummary } from '../publication/progress';
@@ -14,7 +16,12 @@ import type { PositionSummary } from '../publication/progress';
 export type ReaderPanel =
   | { name: 'contents' }
   | { name: 'display' }
+  | { name: 'comicDisplay' }
+  | { name: 'comicMode' }
+  | { name: 'comicPages' }
   | { name: 'recentPositions' }
+  | { name: 'highlight'; highlight: Annotation; anchor: ViewerRect }
+  | { name: 'note'; highlight: Annotation }
   | { name: 'footnote'; text: string; locator: Locator }
   | { name: 'externalLink'; url: string }
   | { name: 'image'; uri: string; description: string };

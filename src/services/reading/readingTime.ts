@@ -2,7 +2,7 @@ export const DEFAULT_WORDS_PER_MINUTE = 240;
 
 // Both include the spaces and punctuation of typical prose.
 const CHARACTERS_PER_WORD = 5.6;
-const CJK_CHARACTERS_PER_WORD = 1.7;
+export const CJK_CHARACTERS_PER_WORD = 1.7;
 const CJK_LANGUAGE_PATTERN = /^(zh|ja|ko)\b/i;
 
 export function estimateReadingMinutes(

@@ -14,6 +14,7 @@ import { RADIUS, SPACING } from '@theme/tokens';
 
 import { ContentsList } from './ContentsList';
 import { useReader, useReaderState } from '../../hooks/useReader';
+import { DrawerTabs } from '../annotations/DrawerTabs';
 
 const MAX_WIDTH = 380;
 const WIDTH_FRACTION = 0.86;
@@ -62,7 +63,9 @@ function DrawerContent(): ReactElement {
           <SecondaryText numberOfLines={1}>{formatAuthor(book)}</SecondaryText>
         </View>
       </View>
-      <ContentsList />
+      <DrawerTabs>
+        <ContentsList />
+      </DrawerTabs>
     </View>
   );
 }
