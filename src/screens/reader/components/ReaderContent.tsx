@@ -3,9 +3,13 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SnackbarHost } from '@components/SnackbarHost';
+import { getBookKind } from '@formats/bookFormat';
 
-import { useReaderState } from '../hooks/useReader';
+import { useHasOpened } from '../hooks/useHasOpened';
+import { useReader, useReaderState } from '../hooks/useReader';
 import { useReaderLifecycle } from '../hooks/useReaderLifecycle';
+import { useReadingSession } from '../hooks/useReadingSession';
+import { AnnotationLayer } from './annotations/AnnotationLayer';
 import { BottomDock } from './chrome/BottomDock';
 import { TopBar } from './chrome/TopBar';
 import { BrightnessSwipe } from './comfort/BrightnessSwipe';
@@ -13,30 +17,48 @@ import { DeviceSettings } from './comfort/DeviceSettings';
 import { ContentsDrawer } from './navigation/ContentsDrawer';
 import { PageSkeleton } from './PageSkeleton';
 import { ReaderPanels } from './ReaderPanels';
+import { READER_PARTS } from './readerParts';
 import { BookSearch } from './search/BookSearch';
-import { TextViewer } from './text/TextViewer';
 
-/** The layers of an open book, from back to front. */
 export function ReaderContent(): ReactElement {
+  const { book } = useReader();
+  const { Viewer, hasText } = READER_PARTS[getBookKind(book.format)];
   const isLoading = useReaderState(state => state.location === null);
-  const isSearchOpen = useReaderState(state => state.isSearchOpen);
+  const hasOpened = useHasOpened();
   const insets = useSafeAreaInsets();
-  useReaderLifecycle();
 
   return (
     // Sheets and dialogs render in this host, inside the reader's context.
     <Portal.Host>
       <DeviceSettings />
       <ContentsDrawer>
-        {isLoading && <PageSkeleton />}
-        <TextViewer />
-        <BrightnessSwipe />
-        <TopBar />
-        <BottomDock />
-        {isSearchOpen && <BookSearch />}
+        {isLoading && hasText && <PageSkeleton />}
+        <Viewer />
+        {hasOpened && <ReaderLayers />}
       </ContentsDrawer>
       <ReaderPanels />
       <SnackbarHost bottomOffset={insets.bottom} />
     </Portal.Host>
+  );
+}
+
+/** The features over the page, from back to front. */
+function ReaderLayers(): ReactElement {
+  const { book } = useReader();
+  const { Controls, hasText, canAutoScroll } = READER_PARTS[getBookKind(book.format)];
+  const isSearchOpen = useReaderState(state => state.isSearchOpen);
+  useReaderLifecycle();
+  useReadingSession();
+
+  return (
+    <>
+      <BrightnessSwipe />
+      <TopBar hasText={hasText} canAutoScroll={canAutoScroll} />
+      <BottomDock>
+        <Controls />
+      </BottomDock>
+      <AnnotationLayer />
+      {isSearchOpen && <BookSearch />}
+    </>
   );
 }

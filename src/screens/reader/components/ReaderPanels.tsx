@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useReaderState } from '../hooks/useReader';
+import { ComicDisplaySheet } from './comic/ComicDisplaySheet';
+import { ComicModeSheet } from './comic/ComicModeSheet';
+import { PageGrid } from './comic/PageGrid';
 import { DisplaySheet } from './display/DisplaySheet';
 import { ExternalLinkDialog } from './navigation/ExternalLinkDialog';
 import { FootnoteSheet } from './navigation/FootnoteSheet';
@@ -10,6 +13,12 @@ import { RecentPositionsSheet } from './navigation/RecentPositionsSheet';
 export function ReaderPanels(): ReactElement | null {
   const panel = useReaderState(state => state.panel);
   switch (panel?.name) {
+    case 'comicDisplay':
+      return <ComicDisplaySheet />;
+    case 'comicMode':
+      return <ComicModeSheet />;
+    case 'comicPages':
+      return <PageGrid />;
     case 'display':
       return <DisplaySheet />;
     case 'externalLink':

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@components/Chip';
+import { useAppearance } from '@hooks/useAppearance';
 import { usePreferences } from '@hooks/usePreferences';
 import { READER_PREFERENCES } from '@services/preferences/readerPreferences';
 import { getMessage } from '@strings/messages';
@@ -10,6 +11,7 @@ import { SPACING } from '@theme/tokens';
 export function AidChips(): ReactElement {
   const [{ isRulerEnabled, isFocusEnabled }, updatePreferences] =
     usePreferences(READER_PREFERENCES);
+  const { isDark, toggleDarkMode } = useAppearance();
   return (
     <View style={styles.row}>
       <Chip
@@ -25,6 +27,13 @@ export function AidChips(): ReactElement {
         label={getMessage('reader.focus')}
         isSelected={isFocusEnabled}
         onPress={() => updatePreferences({ isFocusEnabled: !isFocusEnabled })}
+      />
+      <Chip
+        role="checkbox"
+        icon="weather-night"
+        label={getMessage('reader.nightMode')}
+        isSelected={isDark}
+        onPress={toggleDarkMode}
       />
     </View>
   );

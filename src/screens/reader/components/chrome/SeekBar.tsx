@@ -1,12 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { compact } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { IconAction } from '@components/IconAction';
 import { Slider } from '@components/Slider';
 import { showSnackbar } from '@components/SnackbarHost';
-import { SecondaryText } from '@components/Typography';
 import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
 import { loadLocatorAtProgress } from '@services/publication/locators';
 import {
@@ -18,8 +16,8 @@ import {
 import { formatChapterTitle } from '@strings/bookLabels';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
 
+import { SeekRow } from './SeekRow';
 import { useReader, useReaderState } from '../../hooks/useReader';
 
 const PROGRESS_RANGE = { min: 0, max: 1, step: 0.001 };
@@ -51,24 +49,22 @@ export function SeekBar(): ReactElement {
   });
 
   return (
-    <View>
-      <View style={[styles.row, isRightToLeft && styles.reversed]}>
-        <ChapterButton isNext={false} isRightToLeft={isRightToLeft} />
-        <Slider
-          label={getMessage('reader.position')}
-          valueText={formatPercent(progress)}
-          range={PROGRESS_RANGE}
-          value={progress}
-          isReversed={isRightToLeft}
-          onChange={setDraggedProgress}
-          onComplete={seekToProgress}
-        />
-        <ChapterButton isNext isRightToLeft={isRightToLeft} />
-      </View>
-      <SecondaryText variant="bodySmall" numberOfLines={1} style={styles.caption}>
-        {compact([formatPercent(progress), getCaptionDetail()]).join(' · ')}
-      </SecondaryText>
-    </View>
+    <SeekRow
+      caption={compact([formatPercent(progress), getCaptionDetail()]).join(' · ')}
+      isRightToLeft={isRightToLeft}
+    >
+      <ChapterButton isNext={false} isRightToLeft={isRightToLeft} />
+      <Slider
+        label={getMessage('reader.position')}
+        valueText={formatPercent(progress)}
+        range={PROGRESS_RANGE}
+        value={progress}
+        isReversed={isRightToLeft}
+        onChange={setDraggedProgress}
+        onComplete={seekToProgress}
+      />
+      <ChapterButton isNext isRightToLeft={isRightToLeft} />
+    </SeekRow>
   );
 }
 
@@ -92,14 +88,3 @@ function ChapterButton({ isNext, isRightToLeft }: ChapterButtonProps): ReactElem
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  reversed: { flexDirection: 'row-reverse' },
-  caption: {
-    marginTop: -SPACING.sm,
-    paddingHorizontal: SPACING.xl,
-    textAlign: 'center',
-    pointerEvents: 'none',
-  },
-});

@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { LabelledAction } from '@components/LabelledAction';
-import { useAppearance } from '@hooks/useAppearance';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
 
+import { ToolRow } from './ToolRow';
 import { useReader } from '../../hooks/useReader';
 
 export function Toolbar(): ReactElement {
   const { openPanel } = useReader();
-  const { isDark, toggleDarkMode } = useAppearance();
   return (
-    <View role="toolbar" style={styles.row}>
+    <ToolRow>
       <LabelledAction
         icon="format-list-bulleted"
         label={getMessage('reader.contents')}
@@ -23,15 +20,6 @@ export function Toolbar(): ReactElement {
         label={getMessage('reader.display')}
         onPress={() => openPanel({ name: 'display' })}
       />
-      <LabelledAction
-        icon={isDark ? 'white-balance-sunny' : 'weather-night'}
-        label={getMessage(isDark ? 'reader.dayMode' : 'reader.nightMode')}
-        onPress={toggleDarkMode}
-      />
-    </View>
+    </ToolRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
-});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -12,17 +13,23 @@ import { SPACING } from '@theme/tokens';
 
 import { SlidingBar } from './SlidingBar';
 import { useReader, useReaderState } from '../../hooks/useReader';
+import { BookmarkAction } from '../annotations/BookmarkAction';
 
-export function TopBar(): ReactElement {
+export interface ViewerCapabilities {
+  hasText: boolean;
+  canAutoScroll: boolean;
+}
+
+export function TopBar(capabilities: ViewerCapabilities): ReactElement {
   const isVisible = useReaderState(state => state.isChromeVisible);
   return (
     <SlidingBar edge="top" isVisible={isVisible}>
-      <TopBarContent />
+      <TopBarContent {...capabilities} />
     </SlidingBar>
   );
 }
 
-function TopBarContent(): ReactElement {
+function TopBarContent({ hasText, canAutoScroll }: ViewerCapabilities): ReactElement {
   const navigation = useNavigation();
   const { book, store, openPanel, startAutoScroll } = useReader();
   const chapterTitle = useReaderState(state => formatChapterTitle(state.summary.chapter));
@@ -42,24 +49,27 @@ function TopBarContent(): ReactElement {
           {chapterTitle || formatAuthor(book)}
         </SecondaryText>
       </View>
-      <IconAction
-        icon="magnify"
-        label={getMessage('reader.search.title')}
-        onPress={() => store.setState({ isSearchOpen: true, isChromeVisible: false })}
-      />
+      {hasText && (
+        <IconAction
+          icon="magnify"
+          label={getMessage('reader.search.title')}
+          onPress={() => store.setState({ isSearchOpen: true, isChromeVisible: false })}
+        />
+      )}
+      <BookmarkAction />
       <OverflowMenu
-        items={[
+        items={compact([
           {
             icon: 'history',
             title: getMessage('reader.recentPositions.title'),
             onPress: () => openPanel({ name: 'recentPositions' }),
           },
-          {
+          canAutoScroll && {
             icon: 'chevron-double-down',
             title: getMessage('reader.autoScroll.start'),
             onPress: startAutoScroll,
           },
-        ]}
+        ])}
       />
     </View>
   );
