@@ -42,7 +42,13 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withAndroidPrivacy',
+    './plugins/withBookFileTypes',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     'expo-font',
+    ['expo-media-control', { notificationIcon: './assets/mark.png' }],
     'expo-sqlite',
     [
       'expo-splash-screen',

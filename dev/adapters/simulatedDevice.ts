@@ -5,6 +5,8 @@ import type { OrientationLock } from '@platform/display';
 import type { ExternalFile } from '@platform/documentPicker';
 import { createIncomingFileQueue } from '@platform/incomingFiles';
 
+import { createSimulatedSpeech, type SimulatedSpeech } from './simulatedSpeech';
+
 const SYSTEM_BRIGHTNESS = 0.6;
 
 /** What the app has asked of the device. */
@@ -25,6 +27,7 @@ interface DeviceState {
 /** The hardware of a phone, for tests to drive and inspect. The preview has it as `window.device`. */
 export interface SimulatedDevice {
   state: DeviceState;
+  speech: SimulatedSpeech;
   adapters: Pick<
     PlatformAdapters,
     | 'appLifecycle'
@@ -35,6 +38,8 @@ export interface SimulatedDevice {
     | 'networkState'
     | 'clipboard'
     | 'shareSheet'
+    | 'mediaSession'
+    | 'speechEngine'
     | 'urlOpener'
   >;
   setForeground(isForeground: boolean): void;
@@ -47,6 +52,7 @@ export interface SimulatedDevice {
 export function createSimulatedDevice(): SimulatedDevice {
   const events = mitt<{ foreground: boolean; online: boolean }>();
   const incomingFiles = createIncomingFileQueue();
+  const speech = createSimulatedSpeech();
   const backListeners = new Set<() => void>();
   const state: DeviceState = {
     isForeground: true,
@@ -68,6 +74,7 @@ export function createSimulatedDevice(): SimulatedDevice {
 
   return {
     state,
+    speech,
     setForeground(isForeground) {
       updateState({ isForeground });
       events.emit('foreground', isForeground);
@@ -79,6 +86,7 @@ export function createSimulatedDevice(): SimulatedDevice {
     pressBack: () => [...backListeners].at(-1)?.(),
     sendFiles: files => void incomingFiles.deliverFiles(files),
     adapters: {
+      ...speech.adapters,
       incomingFiles,
       appLifecycle: {
         isForeground: () => state.isForeground,

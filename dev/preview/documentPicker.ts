@@ -1,3 +1,4 @@
+import { isHiddenPath } from '@formats/resourcePath';
 import type { DocumentPicker, ExternalFile } from '@platform/documentPicker';
 
 import { DEV_SERVER_ORIGIN } from '../addresses';
@@ -11,14 +12,35 @@ async function uploadFile(file: File): Promise<ExternalFile> {
   return { uri: await response.text(), name: file.name, sizeBytes: file.size };
 }
 
+async function showFileInput(mode: 'multiple' | 'webkitdirectory'): Promise<File[] | null> {
+  const input = Object.assign(document.createElement('input'), { type: 'file' });
+  input[mode] = true;
+  const event = await new Promise<Event>(resolve => {
+    input.addEventListener('change', resolve);
+    input.addEventListener('cancel', resolve);
+    input.click();
+  });
+  return event.type === 'cancel' ? null : Array.from(input.files ?? []);
+}
+
 export const documentPicker: DocumentPicker = {
   async pickFiles() {
-    const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
-    await new Promise(resolve => {
-      input.addEventListener('change', resolve);
-      input.addEventListener('cancel', resolve);
-      input.click();
-    });
-    return Promise.all(Array.from(input.files ?? [], uploadFile));
+    const files = await showFileInput('multiple');
+    return Promise.all((files ?? []).map(uploadFile));
+  },
+
+  async pickDirectoryFiles() {
+    const files = await showFileInput('webkitdirectory');
+    const visibleFiles = files?.filter(file => !isHiddenPath(file.webkitRelativePath));
+    return visibleFiles ? Promise.all(visibleFiles.map(uploadFile)) : null;
   },
 };
+
+/** In the preview, dropping files on the window stands for sharing them from another app. */
+export function addFileDropListener(listener: (files: ExternalFile[]) => void): void {
+  window.addEventListener('dragover', event => event.preventDefault());
+  window.addEventListener('drop', async event => {
+    event.preventDefault();
+    listener(await Promise.all(Array.from(event.dataTransfer?.files ?? [], uploadFile)));
+  });
+}

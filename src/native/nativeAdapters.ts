@@ -8,10 +8,12 @@ import { fileSystem } from './fileSystem';
 import { imagePicker } from './imagePicker';
 import { imageResizer } from './imageResizer';
 import { incomingFiles } from './incomingFiles';
+import { mediaSession } from './mediaSession';
 import { NativeWebView } from './NativeWebView';
 import { httpTransport, networkState } from './network';
 import { preferenceStore } from './preferenceStore';
 import { clipboard, shareSheet, viewCapture } from './sharing';
+import { speechEngine } from './speechEngine';
 import { sqlDriver } from './sqlDriver';
 import { appLifecycle, backButton, haptics, urlOpener } from './system';
 import { zipArchive } from './zipArchive';
@@ -30,9 +32,11 @@ export const nativeAdapters: PlatformAdapters = {
   imagePicker,
   imageResizer,
   incomingFiles,
+  mediaSession,
   networkState,
   preferenceStore,
   shareSheet,
+  speechEngine,
   sqlDriver,
   urlOpener,
   viewCapture,

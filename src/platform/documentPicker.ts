@@ -8,4 +8,6 @@ export interface ExternalFile {
 export interface DocumentPicker {
   /** Returns an empty list when the user cancels. */
   pickFiles(): Promise<ExternalFile[]>;
+  /** Lists a directory recursively, without hidden entries. Returns null when the user cancels. */
+  pickDirectoryFiles(): Promise<ExternalFile[] | null>;
 }

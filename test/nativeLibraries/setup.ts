@@ -17,6 +17,9 @@ jest.mock('expo-sharing', () => ({
   ...jest.requireActual('expo-sharing'),
   ...jest.requireActual('./incomingIntents').sharing,
 }));
+jest.mock('expo-audio', () => jest.requireActual('./audio').audio);
+jest.mock('expo-media-control', () => jest.requireActual('./audio').mediaControl);
+jest.mock('expo-speech', () => jest.requireActual('./audio').speech);
 jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('@pchmn/expo-material3-theme', () => ({ isDynamicThemeSupported: false }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
