@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '@theme/tokens';
 
 import { Chip } from './Chip';
-import { ListRow } from './ListRow';
+import { ChoiceRow } from './ChoiceRow';
 import { Sheet } from './Sheet';
 import { SerifTitle } from './Typography';
 
@@ -56,12 +56,10 @@ export function ChoiceSheet<Value>({
         {title}
       </SerifTitle>
       {choices.map(choice => (
-        <ListRow
+        <ChoiceRow
           key={String(choice.value)}
           role="radio"
-          aria-checked={choice.value === value}
-          icon={choice.value === value ? 'radiobox-marked' : 'radiobox-blank'}
-          tone={choice.value === value ? 'accent' : 'neutral'}
+          checked={choice.value === value}
           title={choice.label}
           onPress={() => {
             onChange(choice.value);
@@ -69,7 +67,7 @@ export function ChoiceSheet<Value>({
           }}
         >
           {choice.accessory}
-        </ListRow>
+        </ChoiceRow>
       ))}
     </Sheet>
   );

@@ -9,9 +9,6 @@ export const flashcards = {
   front: 'Front',
   back: 'Back',
   sideRequired: "This side can't be empty.",
-  save: 'Save',
-  discardTitle: 'Discard changes?',
-  discardMessage: 'The card will keep its earlier text.',
   emptyMessage:
     'Turn any highlight into a flashcard, and Deckle brings it back just before you forget.',
   showHighlights: 'Show highlights',

@@ -30,7 +30,7 @@ export const annotations = sqliteTable(
     note: text(),
     /** Null for a bookmark. */
     color: text().$type<HighlightColor>(),
-    /** Stored with `progress`, so that a list names the position without opening the book. */
+    /** The chapter, or the page of a page-based book, so that a list need not open the book. */
     chapterTitle: text().notNull(),
     progress: real().notNull(),
     /** `text` and `note` after `foldText`, because SQLite ignores case only in ASCII. */

@@ -1,13 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '@components/Button';
-import { ConfirmDialog } from '@components/ConfirmDialog';
+import { EditorScreen } from '@components/EditorScreen';
 import { ErrorState } from '@components/ErrorState';
 import { FormField } from '@components/FormField';
 import { ListSkeleton } from '@components/ListSkeleton';
@@ -19,7 +17,7 @@ import { useServices } from '@hooks/useServices';
 import type { RootScreenProps } from '@navigators/routes';
 import { setFlashcardText } from '@services/flashcards/editFlashcard';
 import { getMessage } from '@strings/messages';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { SPACING } from '@theme/tokens';
 
 import { PassageLink } from './components/PassageLink';
 
@@ -41,32 +39,22 @@ export function EditFlashcardScreen({ route }: RootScreenProps<'EditFlashcard'>)
 
 function FlashcardForm({ flashcard }: { flashcard: Flashcard }): ReactElement {
   const services = useServices();
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(FORM_SCHEMA),
     defaultValues: { front: flashcard.front, back: flashcard.back },
   });
-  const { mutate: saveText, isSuccess: isSaved } = useMutation({
+  const saveMutation = useMutation({
     mutationFn: (text: FlashcardText) => setFlashcardText(flashcard.id, text, services),
   });
 
-  usePreventRemove(formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isSaved) {
-      navigation.goBack();
-    }
-  }, [isSaved, navigation]);
-
   return (
-    <Screen>
-      <ScreenHeader title={getMessage('flashcards.editTitle')} leading="close">
-        <Button
-          label={getMessage('flashcards.save')}
-          onPress={handleSubmit(text => saveText(text))}
-        />
-      </ScreenHeader>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+    <EditorScreen
+      title={getMessage('flashcards.editTitle')}
+      hasChanges={formState.isDirty}
+      saveStatus={saveMutation.status}
+      onSave={handleSubmit(text => saveMutation.mutate(text))}
+    >
+      <View style={styles.form}>
         <FormField
           control={control}
           name="front"
@@ -75,27 +63,11 @@ function FlashcardForm({ flashcard }: { flashcard: Flashcard }): ReactElement {
         />
         <FormField control={control} name="back" label={getMessage('flashcards.back')} multiline />
         <PassageLink flashcard={flashcard} />
-      </ScrollView>
-      {blockedAction && (
-        <ConfirmDialog
-          title={getMessage('flashcards.discardTitle')}
-          message={getMessage('flashcards.discardMessage')}
-          confirmLabel={getMessage('notes.discard')}
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onDismiss={() => setBlockedAction(null)}
-        />
-      )}
-    </Screen>
+      </View>
+    </EditorScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  form: {
-    alignSelf: 'center',
-    gap: SPACING.lg,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    padding: SPACING.lg,
-  },
+  form: { gap: SPACING.lg, padding: SPACING.lg },
 });

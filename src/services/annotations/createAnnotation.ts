@@ -10,6 +10,7 @@ import { compareLocators, type Locator } from '@formats/locator';
 import type { Publication } from '@formats/publication';
 import type { Crypto } from '@platform/crypto';
 import type { TextSelection } from '@platform/viewer';
+import { getMessage } from '@strings/messages';
 
 import type { DataChanges } from '../dataChanges';
 import { buildSearchText, setHighlightColor } from './editAnnotation';
@@ -38,14 +39,14 @@ async function createAnnotation(
   { crypto, database, dataChanges }: CreateAnnotationDependencies,
 ): Promise<Annotation> {
   const locatorStart = await storeLocator(publication, start);
-  const { chapter, progress } = summarizePosition(publication.getIndex(), start);
+  const { chapter, page, progress } = summarizePosition(publication.getIndex(), start);
   const values = {
     ...content,
     id: crypto.createUuid(),
     bookId: book.id,
     locatorStart,
     note: null,
-    chapterTitle: chapter?.title ?? '',
+    chapterTitle: page ? getMessage('notes.page', page) : (chapter?.title ?? ''),
     progress,
     searchText: buildSearchText(content.text, null),
     createdAt: Date.now(),

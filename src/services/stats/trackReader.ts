@@ -8,13 +8,16 @@ import { getCharacterPosition } from '../publication/progress';
 import type { ReaderController } from '../reading/readerController';
 import type { ReaderEvents } from '../reading/readerState';
 
-/** Returns the part of `page` that is no longer visible on `nextPage`: 1 after a page turn. */
-function getAdvancedFraction(
+/** Returns 1 for a page turn, and a fraction for scrolling by less than a screen of text. */
+function getAdvancedPageCount(
   publication: Publication,
   page: LocatorRange,
   nextPage: LocatorRange,
 ): number {
   const index = publication.getIndex();
+  if (index.isPageBased) {
+    return nextPage.start.sectionIndex - page.start.sectionIndex;
+  }
   const [start, end, nextStart] = [page.start, page.end, nextPage.start].map(locator =>
     getCharacterPosition(index, locator),
   );
@@ -36,7 +39,7 @@ export function trackReader(
   }
 
   async function recordAdvance(page: LocatorRange, nextPage: LocatorRange): Promise<void> {
-    uncountedPageFraction += getAdvancedFraction(publication, page, nextPage);
+    uncountedPageFraction += getAdvancedPageCount(publication, page, nextPage);
     const pageCount = Math.floor(uncountedPageFraction);
     uncountedPageFraction -= pageCount;
     // A damaged section has no words. The viewer reports it.

@@ -90,7 +90,7 @@ function CoverFan({ books }: { books: Book[] }): ReactElement {
   const covers = books.map((book, index) => {
     const offset = COVER_OFFSETS[index];
     const transform = [
-      { translateX: offset * 52 },
+      { translateX: offset * 48 },
       { translateY: offset ** 2 * 7 },
       { rotate: `${offset * 8}deg` },
     ];
