@@ -41,6 +41,16 @@ export class Finger {
     await this.releaseTouch();
   }
 
+  /** Moves two fingers, each from `startRadius` to `endRadius` away from the centre. */
+  async pinchAround({ x, y }: Point, startRadius: number, endRadius: number) {
+    for (let step = 0; step <= STEP_COUNT; step++) {
+      const radius = startRadius + ((endRadius - startRadius) * step) / STEP_COUNT;
+      const points = [-radius, radius].map(distance => ({ x: x + distance, y }));
+      await this.dispatchTouch(step === 0 ? 'touchStart' : 'touchMove', points);
+    }
+    await this.releaseTouch();
+  }
+
   async dispatchTouch(type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]) {
     this.session ??= await this.page.context().newCDPSession(this.page);
     await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });

@@ -63,7 +63,9 @@ export function unwrapLines(lines: string[], wrapWidth: number | null): string[]
   const unwrappedLines: string[] = [];
   lines.forEach((line, index) => {
     if (index > 0 && isSoftBreak(lines[index - 1], line, wrapWidth)) {
-      const separator = endsWithWideCharacter(lines[index - 1]) ? '' : ' ';
+      const isCjkBreak =
+        endsWithWideCharacter(lines[index - 1]) && WIDE_CHARACTER_PATTERN.test(line[0]);
+      const separator = isCjkBreak ? '' : ' ';
       unwrappedLines[unwrappedLines.length - 1] += separator + line.trimStart();
     } else {
       unwrappedLines.push(line);

@@ -7,6 +7,8 @@ import { decodeText } from '../decodeText';
 
 const HEAD_SIZE_BYTES = 64 * 1024;
 const MAX_HEADER_LENGTH = 2000;
+/** Tolerates a stray NUL. Binary data has several times as many control characters. */
+const MAX_CONTROL_CHARACTER_FRACTION = 0.01;
 
 /** Makes every line end `\n`, and removes the blank lines at both ends of the text. */
 export function normalizeLines(text: string): string {
@@ -24,8 +26,9 @@ export async function readTextHead(filePath: string, fileSystem: FileSystem): Pr
   if (head === '') {
     throw new BookOpenError('empty-book', 'Text file contains only whitespace');
   }
-  if (head.slice(0, MAX_HEADER_LENGTH).includes('\0')) {
-    throw new BookOpenError('unknown-encoding', 'Decoded text contains NUL characters');
+  const controlCount = head.match(/[\0-\x08]/g)?.length ?? 0;
+  if (controlCount > head.length * MAX_CONTROL_CHARACTER_FRACTION) {
+    throw new BookOpenError('unknown-encoding', `Decoded text has ${controlCount} control codes`);
   }
   return head;
 }

@@ -13,6 +13,7 @@ import { usePageNavigation } from '../../hooks/usePageNavigation';
 import { useReader, useReaderState } from '../../hooks/useReader';
 import { PageSeekBar } from '../chrome/PageSeekBar';
 import { ToolRow } from '../chrome/ToolRow';
+import { ListenAction } from '../readAloud/ListenAction';
 
 const NEARBY_PAGE_COUNT = 5;
 const THUMBNAIL_WIDTH = 54;
@@ -41,6 +42,7 @@ export function ComicControls(): ReactElement {
           label={getMessage('reader.display')}
           onPress={() => openPanel({ name: 'comicDisplay' })}
         />
+        <ListenAction />
       </ToolRow>
     </>
   );

@@ -38,6 +38,7 @@ export function ComicPageImage({ pageIndex }: { pageIndex: number }): ReactEleme
       source={page.uri}
       accessibilityLabel={getMessage('reader.pageNumber', { number: pageIndex + 1 })}
       cachePolicy="none"
+      loading="eager"
       allowDownscaling={false}
       draggable={false}
       contentFit="contain"

@@ -68,9 +68,9 @@ export function StripComic(): ReactElement {
     reportLocation(locator, cause);
   }
 
-  function scrollBy(distance: number): void {
+  function scrollBy(distance: number, cause: LocationCause): void {
     const y = clamp(getStripY(layout, store.getState().position) + distance, 0, layout.height);
-    showLocator(getStripLocator(layout, y), 'move');
+    showLocator(getStripLocator(layout, y), cause);
   }
 
   function handleContentSizeChange(_width: number, contentHeight: number): void {
@@ -97,11 +97,15 @@ export function StripComic(): ReactElement {
   useComicViewer({
     readingDirection: 'ltr',
     goToLocator: locator => showLocator(locator, 'jump'),
-    turnPage: direction => scrollBy(direction * visibleHeight * PAGE_TURN_FRACTION),
+    turnPage: direction => scrollBy(direction * visibleHeight * PAGE_TURN_FRACTION, 'move'),
   });
 
   return (
-    <StripZoom width={frame.width} onScrollBy={scrollBy} onZoomEnd={setScale}>
+    <StripZoom
+      width={frame.width}
+      onScrollBy={distance => scrollBy(distance, 'reveal')}
+      onZoomEnd={setScale}
+    >
       <ScrollView
         ref={scrollViewRef}
         scrollsToTop={false}
