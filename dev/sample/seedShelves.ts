@@ -43,4 +43,7 @@ export async function seedShelves(services: Services): Promise<void> {
     await editBook({ bookId: getBookId(title), details }, services);
   }
   await addToReadLater(READ_LATER_TITLES.map(getBookId), services);
+  for (const book of books.filter(({ lastReadAt }) => lastReadAt !== null)) {
+    await services.passageIndex.indexBook(book);
+  }
 }

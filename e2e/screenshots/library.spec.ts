@@ -78,6 +78,15 @@ test.describe('with the sample library', () => {
     await captureScreen(page, 'tasks');
   });
 
+  test('next book', async ({ app, library, page, reader }) => {
+    await library.searchLibrary('winter count');
+    await library.chooseBookAction('A Winter Count', 'Book details');
+    await captureScreen(page, 'book-detail-finished');
+    await app.tapButton('Back');
+    await reader.openBook('A Winter Count');
+    await captureScreen(page, 'reader-next-book');
+  });
+
   test('book detail', async ({ app, library, page }) => {
     await library.chooseBookAction('Moby-Dick', 'Book details');
     await captureScreen(page, 'book-detail');

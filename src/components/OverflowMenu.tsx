@@ -29,9 +29,13 @@ export function OverflowMenu({ items, label }: OverflowMenuProps): ReactElement 
     />
   );
 
+  // A Menu that mounts closed runs its closing animation, which would cancel an early tap.
+  if (!isOpen) {
+    return anchor;
+  }
   return (
     <Menu
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
       anchor={anchor}
       anchorPosition="bottom"

@@ -37,7 +37,7 @@ export const book = {
     titleRequired: 'Enter a title.',
     seriesRequired: 'Name the series, or clear the number.',
     invalidNumber: 'Such as 2 or 2.5',
-    invalidIsbn: 'Check the digits: an ISBN has 10 or 13, and these don’t form one.',
+    invalidIsbn: 'This isn’t a valid ISBN. Check its 10 or 13 digits.',
     languageHint: 'Such as en or pt-BR',
   },
   metadata: {

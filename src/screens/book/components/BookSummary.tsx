@@ -12,7 +12,7 @@ import { SecondaryText, SerifTitle } from '@components/Typography';
 import type { Book } from '@database/queries/books';
 import { usePositionSummaryQuery } from '@hooks/usePositionSummaryQuery';
 import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
-import { formatAuthor, formatBookFormat } from '@strings/bookLabels';
+import { formatAuthor, formatBookFormat, formatLanguage } from '@strings/bookLabels';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
@@ -24,7 +24,11 @@ export function BookSummary({ book }: { book: Book }): ReactElement {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
   const { title, series, seriesIndex, language, sizeBytes, progress, status } = book;
-  const facts = [formatBookFormat(book), prettyBytes(sizeBytes), language?.toUpperCase()];
+  const facts = [
+    formatBookFormat(book),
+    prettyBytes(sizeBytes),
+    language && formatLanguage(language),
+  ];
 
   return (
     <View style={styles.summary}>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { inRange } from 'lodash-es';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '@components/Icon';
 import { OverflowMenu } from '@components/OverflowMenu';
@@ -37,6 +38,8 @@ export function ReadLaterRow({
   const navigation = useNavigation();
   const { colors } = useAppTheme();
   const { toggleReadLater } = useReadLaterToggle([book.id]);
+  // It never activates, so the movement goes to the list's own pan gesture.
+  const handleGesture = Gesture.Pan().manualActivation(true).runOnJS(true).onBegin(onStartDrag);
   const moves = [
     { name: 'moveToTop', icon: 'arrow-collapse-up', targetIndex: 0 },
     { name: 'moveUp', icon: 'arrow-up', targetIndex: index - 1 },
@@ -54,13 +57,15 @@ export function ReadLaterRow({
     <View
       style={[styles.row, isDragged && { backgroundColor: colors.bar, boxShadow: SHADOW.floating }]}
     >
-      <Pressable
-        aria-label={getMessage('shelves.readLater.reorder', { title: book.title })}
-        onPressIn={onStartDrag}
-        style={styles.handle}
-      >
-        <Icon name="drag-horizontal-variant" />
-      </Pressable>
+      <GestureDetector gesture={handleGesture}>
+        <View
+          accessible
+          aria-label={getMessage('shelves.readLater.reorder', { title: book.title })}
+          style={styles.handle}
+        >
+          <Icon name="drag-horizontal-variant" />
+        </View>
+      </GestureDetector>
       <View style={styles.book}>
         <BookListItem
           book={book}

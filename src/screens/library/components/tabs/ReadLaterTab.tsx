@@ -15,10 +15,14 @@ import { useServiceMutation } from '@hooks/useServiceMutation';
 import { READ_LATER_QUERY_KEY, useReadLaterQuery } from '@hooks/useShelves';
 import { reorderReadLater } from '@services/library/readLater';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
 
 import { ReadLaterRow } from './ReadLaterRow';
 import { BookActionsSheet } from '../actions/BookActionsSheet';
+
+// Over the handles a drag starts before the list can scroll. Elsewhere the list only scrolls.
+const HANDLE_COLUMN = { left: 0, width: MIN_TOUCH_TARGET };
+const DRAG_THRESHOLD = 2;
 
 export function ReadLaterTab(): ReactElement {
   const navigation = useNavigation();
@@ -69,6 +73,8 @@ export function ReadLaterTab(): ReactElement {
       <DraggableFlatList
         data={queue}
         keyExtractor={book => book.id}
+        dragHitSlop={HANDLE_COLUMN}
+        activationDistance={DRAG_THRESHOLD}
         onDragEnd={({ data }) => saveOrder(data)}
         renderItem={({ item: book, drag, isActive }) => (
           <ReadLaterRow
