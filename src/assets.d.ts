@@ -14,3 +14,8 @@ declare module '*.zip' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,3 +1,5 @@
+import ISO6391 from 'iso-639-1';
+
 import type { Book } from '@database/queries/books';
 
 import { formatPercent } from './formatting';
@@ -29,4 +31,8 @@ export function formatChapterTitle(chapter: { title: string } | null): string {
   return NUMERAL_PATTERN.test(title)
     ? getMessage('reader.numberedChapter', { number: title })
     : title;
+}
+
+export function formatLanguage(languageTag: string): string {
+  return ISO6391.getName(languageTag.toLowerCase().split('-')[0]) || languageTag.toUpperCase();
 }

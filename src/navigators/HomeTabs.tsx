@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@components/Icon';
 import { LibraryScreen } from '@screens/library/LibraryScreen';
 import { MoreScreen } from '@screens/more/MoreScreen';
 import { NotesScreen } from '@screens/notes/NotesScreen';
+import { MiniPlayer } from '@screens/readAloud/MiniPlayer';
 import { usePreloadedReader } from '@screens/reader/hooks/usePreloadedReader';
 import { StatsScreen } from '@screens/stats/StatsScreen';
 import { getMessage, type MessageKey } from '@strings/messages';
@@ -33,7 +34,12 @@ export function HomeTabs(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={props => <BottomBar {...props} />}
+      tabBar={props => (
+        <>
+          <MiniPlayer />
+          <BottomBar {...props} />
+        </>
+      )}
     >
       {DESTINATIONS.map(({ name, titleKey, icon, component }) => (
         <Tabs.Screen

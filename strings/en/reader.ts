@@ -34,7 +34,11 @@ export const reader = {
     title: 'Recent positions',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'When you jump somewhere or let the book run on, your place is kept here.',
-    reason: { jump: 'Before a jump', autoScroll: 'Auto-scroll began' },
+    reason: {
+      jump: 'Before a jump',
+      autoScroll: 'Auto-scroll began',
+      listening: 'Listening began',
+    },
   },
   autoScroll: {
     start: 'Start auto-scroll',

@@ -4,7 +4,7 @@ import type { StoredLocator } from '@formats/locator';
 
 import { books } from './books';
 
-export type RecentPositionReason = 'jump' | 'autoScroll';
+export type RecentPositionReason = 'jump' | 'autoScroll' | 'listening';
 
 /** Positions that the user may want to return to. They stay on this device. */
 export const recentPositions = sqliteTable(

@@ -67,6 +67,7 @@ export async function openEpub(
       sectionSourceSizes: spine.map(item => (isRasterImage(item) ? 1 : item.sizeBytes)),
       tableOfContents: await readTableOfContents(archive, manifest, resolveLink),
       readingDirection,
+      isPageBased: spine.every(item => item.isFixedLayout),
     }),
 
     async convertSection(sectionIndex) {

@@ -97,6 +97,10 @@ export class SectionWriter {
       this.endLine();
     }
     this.appendMarkup(`</${element.name}>`);
+    if (element.name === 'math' || element.name === 'svg') {
+      // Whitespace inside these is not rendered, so it cannot stand for a space after them.
+      this.isAfterSpace = false;
+    }
 
     const range = { startOffset: element.startOffset, endOffset: this.textLength };
     if (element.attributes.id) {

@@ -80,6 +80,8 @@ export function createReaderController(
     isSearchOpen: false,
     panel: null,
     autoScroll: 'off',
+    isFollowingSpeech: true,
+    bottomObstruction: 0,
     hasSaveFailed: false,
   }));
   policy.beginJump(target !== null);

@@ -20,6 +20,8 @@ export type ReaderPanel =
   | { name: 'comicMode' }
   | { name: 'comicPages' }
   | { name: 'recentPositions' }
+  | { name: 'sleepTimer' }
+  | { name: 'voice' }
   | { name: 'highlight'; highlight: Annotation; anchor: ViewerRect }
   | { name: 'note'; highlight: Annotation }
   | { name: 'footnote'; text: string; locator: Locator }
@@ -45,6 +47,10 @@ export interface ReaderState {
   isSearchOpen: boolean;
   panel: ReaderPanel | null;
   autoScroll: 'off' | 'running' | 'paused';
+  /** False once the user has paged away from the text that is read aloud. */
+  isFollowingSpeech: boolean;
+  /** The height above the safe area that a bar covers, which the viewer keeps free of text. */
+  bottomObstruction: number;
   hasSaveFailed: boolean;
 }
 

@@ -7,6 +7,8 @@ import type { IconName } from '@components/Icon';
 import { LabelledAction } from '@components/LabelledAction';
 import type { Book } from '@database/queries/books';
 import type { BookStatus } from '@database/tables/readingStates';
+import { getBookKind } from '@formats/bookFormat';
+import { useStartListening } from '@hooks/useReadAloud';
 import { useServiceMutation } from '@hooks/useServiceMutation';
 import type { BookActionName } from '@screens/library/components/actions/BookActionPanel';
 import { useReadLaterToggle } from '@screens/library/hooks/useReadLaterToggle';
@@ -26,13 +28,12 @@ interface BookActionsProps {
   onOpenPanel(actionName: BookActionName): void;
 }
 
-export function BookActions({
-  book: { id: bookId, status },
-  onOpenPanel,
-}: BookActionsProps): ReactElement {
+export function BookActions({ book, onOpenPanel }: BookActionsProps): ReactElement {
+  const { id: bookId, status } = book;
   const navigation = useNavigation();
   const { isQueued, toggleReadLater } = useReadLaterToggle([bookId]);
   const openReader = (): void => navigation.navigate('Reader', { bookId });
+  const startListening = useStartListening(book);
   const restart = useServiceMutation(restartBook, { onSuccess: openReader });
 
   return (
@@ -67,6 +68,17 @@ export function BookActions({
           onPress={status === 'finished' ? () => restart.mutate(bookId) : openReader}
           style={styles.open}
         />
+        {getBookKind(book.format) !== 'comic' && (
+          <Button
+            variant="tonal"
+            icon="headphones"
+            label={getMessage('readAloud.listen')}
+            onPress={() => {
+              startListening();
+              openReader();
+            }}
+          />
+        )}
       </View>
     </>
   );

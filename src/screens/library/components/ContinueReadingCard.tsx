@@ -5,11 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { BookCover } from '@components/BookCover';
+import { IconAction } from '@components/IconAction';
 import { ProgressBar } from '@components/ProgressBar';
 import { Touchable } from '@components/Touchable';
 import { SecondaryText, SerifTitle } from '@components/Typography';
 import type { Book } from '@database/queries/books';
+import { getBookKind } from '@formats/bookFormat';
 import { usePositionSummaryQuery } from '@hooks/usePositionSummaryQuery';
+import { useStartListening } from '@hooks/useReadAloud';
 import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
 import { formatAuthor, formatChapterTitle } from '@strings/bookLabels';
 import { getMessage } from '@strings/messages';
@@ -23,6 +26,7 @@ export function ContinueReadingCard({ book }: { book: Book }): ReactElement {
   const { colors } = useAppTheme();
   const { data: summary } = usePositionSummaryQuery(book);
   const formatReadingTime = useReadingTimeFormatter(book.language);
+  const startListening = useStartListening(book);
   const details = summary
     ? [
         formatChapterTitle(summary.chapter),
@@ -54,6 +58,16 @@ export function ContinueReadingCard({ book }: { book: Book }): ReactElement {
           <ProgressBar progress={book.progress} style={styles.progress} />
         </View>
       </Touchable>
+      {getBookKind(book.format) !== 'comic' && (
+        <View style={styles.listen}>
+          <IconAction
+            isTonal
+            icon="headphones"
+            label={getMessage('readAloud.listenTo', { title: book.title })}
+            onPress={startListening}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -74,6 +88,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADIUS.card,
   },
+  listen: { marginRight: SPACING.md },
   text: { flex: 1 },
   title: { fontSize: 18, lineHeight: 26 },
   progress: { marginTop: 10 },

@@ -9,6 +9,8 @@ import { ExternalLinkDialog } from './navigation/ExternalLinkDialog';
 import { FootnoteSheet } from './navigation/FootnoteSheet';
 import { ImageViewer } from './navigation/ImageViewer';
 import { RecentPositionsSheet } from './navigation/RecentPositionsSheet';
+import { SleepTimerSheet } from './readAloud/SleepTimerSheet';
+import { VoiceSheet } from './readAloud/VoiceSheet';
 
 export function ReaderPanels(): ReactElement | null {
   const panel = useReaderState(state => state.panel);
@@ -29,6 +31,10 @@ export function ReaderPanels(): ReactElement | null {
       return <ImageViewer uri={panel.uri} description={panel.description} />;
     case 'recentPositions':
       return <RecentPositionsSheet />;
+    case 'sleepTimer':
+      return <SleepTimerSheet />;
+    case 'voice':
+      return <VoiceSheet />;
     default:
       return null;
   }

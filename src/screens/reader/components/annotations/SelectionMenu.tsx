@@ -11,6 +11,7 @@ import { getMessage } from '@strings/messages';
 
 import { FloatingMenu } from './FloatingMenu';
 import { useReader } from '../../hooks/useReader';
+import { ListenAction } from '../readAloud/ListenAction';
 
 /** A feature that acts on selected text adds its `LabelledAction` to the row. */
 export function SelectionMenu({ selection }: { selection: TextSelection }): ReactElement {
@@ -47,6 +48,7 @@ export function SelectionMenu({ selection }: { selection: TextSelection }): Reac
           label={getMessage('notes.menu.note')}
           onPress={noteMutation.mutate}
         />
+        <ListenAction />
         <SharePassageActions
           passage={{ text: selection.text, bookTitle: book.title, bookAuthor: book.author }}
           onDone={clearSelection}

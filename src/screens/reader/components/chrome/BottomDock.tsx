@@ -10,6 +10,7 @@ import { useReaderState } from '../../hooks/useReader';
 import { AutoScrollControls } from '../comfort/AutoScrollControls';
 import { NextBookOffer } from '../navigation/NextBookOffer';
 import { ReturnChip } from '../navigation/ReturnChip';
+import { ReadAloudDock } from '../readAloud/ReadAloudDock';
 
 /** The bottom bar, and the floating controls that sit above it while it is shown. */
 export function BottomDock({ children }: { children: ReactNode }): ReactElement {
@@ -25,6 +26,7 @@ export function BottomDock({ children }: { children: ReactNode }): ReactElement 
           <NextBookOffer />
           <ReturnChip />
           <AutoScrollControls />
+          <ReadAloudDock />
         </View>
       )}
       <SlidingBar edge="bottom" isVisible={isChromeVisible}>

@@ -5,6 +5,7 @@ import { getMessage } from '@strings/messages';
 
 import { ToolRow } from './ToolRow';
 import { useReader } from '../../hooks/useReader';
+import { ListenAction } from '../readAloud/ListenAction';
 
 export function Toolbar(): ReactElement {
   const { openPanel } = useReader();
@@ -20,6 +21,7 @@ export function Toolbar(): ReactElement {
         label={getMessage('reader.display')}
         onPress={() => openPanel({ name: 'display' })}
       />
+      <ListenAction />
     </ToolRow>
   );
 }

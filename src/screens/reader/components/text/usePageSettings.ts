@@ -21,6 +21,7 @@ export function usePageSettings(): ReaderPageSettings {
   const theme = useAppTheme();
   const insets = useStableInsets();
   const isFocused = useIsFocused();
+  const bottomObstruction = useReaderState(state => state.bottomObstruction);
   const isAutoScrolling = useReaderState(
     state => state.autoScroll === 'running' && !state.panel && !state.isSearchOpen,
   );
@@ -38,7 +39,7 @@ export function usePageSettings(): ReaderPageSettings {
       isBionicEnabled: preferences.isBionicEnabled,
       insets: {
         top: Math.round(insets.top + PAGE_MARGIN_HEIGHT),
-        bottom: Math.round(insets.bottom + PAGE_MARGIN_HEIGHT),
+        bottom: Math.round(insets.bottom + Math.max(PAGE_MARGIN_HEIGHT, bottomObstruction)),
         horizontal: Math.round(Math.max(insets.left, insets.right)),
       },
     },

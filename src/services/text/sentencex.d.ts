@@ -1,0 +1,3 @@
+declare module 'sentencex' {
+  export default function segmentText(language: string, text: string): string[];
+}
