@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     ],
     'expo-font',
     ['expo-media-control', { notificationIcon: './assets/mark.png' }],
+    ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks Deckle.' }],
     'expo-sqlite',
     [
       'expo-splash-screen',

@@ -1,7 +1,8 @@
 import { sha1 } from '@noble/hashes/legacy.js';
+import { scrypt } from '@noble/hashes/scrypt.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 
-import type { Crypto } from '@platform/crypto';
+import { SCRYPT_COST, SCRYPT_KEY_SIZE_BYTES, type Crypto } from '@platform/crypto';
 
 const HASH_FUNCTIONS = { sha1, sha256 };
 
@@ -9,4 +10,6 @@ const HASH_FUNCTIONS = { sha1, sha256 };
 export const portableCrypto: Crypto = {
   createHash: algorithm => HASH_FUNCTIONS[algorithm].create(),
   createUuid: () => globalThis.crypto.randomUUID(),
+  deriveScryptKey: async (password, salt) =>
+    scrypt(password, salt, { ...SCRYPT_COST, dkLen: SCRYPT_KEY_SIZE_BYTES }),
 };

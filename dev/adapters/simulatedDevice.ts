@@ -5,6 +5,7 @@ import type { OrientationLock } from '@platform/display';
 import type { ExternalFile } from '@platform/documentPicker';
 import { createIncomingFileQueue } from '@platform/incomingFiles';
 
+import { createSimulatedSecurity, type SimulatedSecurity } from './simulatedSecurity';
 import { createSimulatedSpeech, type SimulatedSpeech } from './simulatedSpeech';
 
 const SYSTEM_BRIGHTNESS = 0.6;
@@ -27,6 +28,7 @@ interface DeviceState {
 /** The hardware of a phone, for tests to drive and inspect. The preview has it as `window.device`. */
 export interface SimulatedDevice {
   state: DeviceState;
+  security: SimulatedSecurity;
   speech: SimulatedSpeech;
   adapters: Pick<
     PlatformAdapters,
@@ -39,6 +41,8 @@ export interface SimulatedDevice {
     | 'clipboard'
     | 'shareSheet'
     | 'mediaSession'
+    | 'biometrics'
+    | 'screenPrivacy'
     | 'speechEngine'
     | 'urlOpener'
   >;
@@ -52,6 +56,7 @@ export interface SimulatedDevice {
 export function createSimulatedDevice(): SimulatedDevice {
   const events = mitt<{ foreground: boolean; online: boolean }>();
   const incomingFiles = createIncomingFileQueue();
+  const security = createSimulatedSecurity();
   const speech = createSimulatedSpeech();
   const backListeners = new Set<() => void>();
   const state: DeviceState = {
@@ -74,6 +79,7 @@ export function createSimulatedDevice(): SimulatedDevice {
 
   return {
     state,
+    security,
     speech,
     setForeground(isForeground) {
       updateState({ isForeground });
@@ -86,10 +92,12 @@ export function createSimulatedDevice(): SimulatedDevice {
     pressBack: () => [...backListeners].at(-1)?.(),
     sendFiles: files => void incomingFiles.deliverFiles(files),
     adapters: {
+      ...security.adapters,
       ...speech.adapters,
       incomingFiles,
       appLifecycle: {
         isForeground: () => state.isForeground,
+        restartApp: async () => globalThis.location?.reload(),
         addListener(listener) {
           events.on('foreground', listener);
           return () => events.off('foreground', listener);

@@ -31,9 +31,13 @@ function createFileSystem(server: ServerConnection, profileName: string): FileSy
 /** The interface is synchronous, so the values are read once and written through. */
 async function createPreferenceStore(server: ServerConnection): Promise<PreferenceStore> {
   const remote = createRemoteObject<NodePreferenceStore>(server, 'preferenceStore');
-  const values = await remote.getAllValues();
+  let values = await remote.getAllValues();
   return {
     getValue: key => values[key],
+    clearValues() {
+      values = {};
+      remote.clearValues();
+    },
     setValue(key, value) {
       values[key] = value;
       remote.setValue(key, value);
@@ -58,6 +62,7 @@ export async function createPreviewAdapters(
     imagePicker: { pickImage: async () => (await documentPicker.pickFiles()).at(0)?.uri ?? null },
     imageResizer: createRemoteObject(server, 'imageResizer'),
     preferenceStore: await createPreferenceStore(server),
+    secretStore: createRemoteObject(server, 'secretStore'),
     sqlDriver: {
       openConnection: async path =>
         createRemoteObject<SqlConnection>(server, await server.openSqlConnection(path)),

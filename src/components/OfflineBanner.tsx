@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useIsOnline } from '@hooks/useIsOnline';
+import { usePreferenceField } from '@hooks/usePreferences';
+import { PRIVACY_PREFERENCES } from '@services/preferences/privacyPreferences';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
@@ -13,15 +15,16 @@ import { Icon } from './Icon';
 export function OfflineBanner(): ReactElement | null {
   const { colors } = useAppTheme();
   const isOnline = useIsOnline();
+  const isBlocked = usePreferenceField(PRIVACY_PREFERENCES, 'isNetworkBlocked');
 
-  if (isOnline) {
+  if (isOnline && !isBlocked) {
     return null;
   }
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors.secondaryContainer }]}>
       <Icon name="cloud-off-outline" size={20} color={colors.onSecondaryContainer} />
       <Text variant="labelLarge" style={{ color: colors.onSecondaryContainer }}>
-        {getMessage('network.errors.offline.title')}
+        {getMessage(`network.errors.${isBlocked ? 'blocked' : 'offline'}.title`)}
       </Text>
     </View>
   );

@@ -39,6 +39,7 @@ export const fileSystem: FileSystem = {
   writeFile: async (path, content) => prepareTargetFile(path).write(content),
   copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareTargetFile(path)),
   appendBytes: async (path, bytes) => new File(getDataUri(path)).write(bytes, { append: true }),
+  clearSystemCache: async () => Paths.cache.list().forEach(entry => entry.delete()),
   deleteEntry: async path => findEntry(path)?.delete(),
 
   async listDirectory(path) {

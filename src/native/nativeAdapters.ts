@@ -12,6 +12,7 @@ import { mediaSession } from './mediaSession';
 import { NativeWebView } from './NativeWebView';
 import { httpTransport, networkState } from './network';
 import { preferenceStore } from './preferenceStore';
+import { biometrics, screenPrivacy, secretStore } from './security';
 import { clipboard, shareSheet, viewCapture } from './sharing';
 import { speechEngine } from './speechEngine';
 import { sqlDriver } from './sqlDriver';
@@ -21,6 +22,7 @@ import { zipArchive } from './zipArchive';
 export const nativeAdapters: PlatformAdapters = {
   appLifecycle,
   backButton,
+  biometrics,
   bundledAssets,
   clipboard,
   crypto,
@@ -35,6 +37,8 @@ export const nativeAdapters: PlatformAdapters = {
   mediaSession,
   networkState,
   preferenceStore,
+  screenPrivacy,
+  secretStore,
   shareSheet,
   speechEngine,
   sqlDriver,

@@ -10,4 +10,5 @@ const storage = createMMKV({ id: 'preferences', path: getAbsolutePath('preferenc
 export const preferenceStore: PreferenceStore = {
   getValue: key => storage.getString(key),
   setValue: (key, value) => storage.set(key, value),
+  clearValues: () => storage.clearAll(),
 };

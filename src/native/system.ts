@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { selectionAsync } from 'expo-haptics';
 import { openURL } from 'expo-linking';
 import { AppState, BackHandler } from 'react-native';
@@ -7,6 +8,7 @@ import type { AppLifecycle, BackButton, Haptics, UrlOpener } from '@platform/sys
 // iOS reports "inactive" during system prompts, while the app is still on screen.
 export const appLifecycle: AppLifecycle = {
   isForeground: () => AppState.currentState !== 'background',
+  restartApp: () => reloadAppAsync(),
   addListener(listener) {
     const subscription = AppState.addEventListener('change', state => {
       if (state !== 'inactive') {

@@ -13,10 +13,12 @@ import { AddBooksScreen } from '@screens/library/AddBooksScreen';
 import { ShelfScreen } from '@screens/library/ShelfScreen';
 import { SmartShelfEditorScreen } from '@screens/library/SmartShelfEditorScreen';
 import { TagsScreen } from '@screens/library/TagsScreen';
+import { LockSettingsScreen } from '@screens/lock/LockSettingsScreen';
 import { AboutScreen } from '@screens/more/AboutScreen';
 import { QuoteCardScreen } from '@screens/quoteCard/QuoteCardScreen';
 import { ReaderScreen } from '@screens/reader/ReaderScreen';
 import { AppearanceScreen } from '@screens/settings/AppearanceScreen';
+import { PrivacyScreen } from '@screens/settings/PrivacyScreen';
 import { TasksScreen } from '@screens/tasks/TasksScreen';
 import { YearReviewScreen } from '@screens/yearReview/YearReviewScreen';
 import { useAppTheme, type AppTheme } from '@theme/appTheme';
@@ -69,6 +71,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="YearReview" component={YearReviewScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
+          <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>
         <IncomingFileReceiver />
       </Portal.Host>

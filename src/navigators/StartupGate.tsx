@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { ServicesProvider } from '@components/ServicesProvider';
 import { WorkerPageHost } from '@components/WorkerPageHost';
 import { useEnvironment } from '@hooks/useServices';
+import { LockGate } from '@screens/lock/LockGate';
 import { CrashScreen } from '@screens/recovery/CrashScreen';
 import { RecoveryScreen } from '@screens/recovery/RecoveryScreen';
 import { createServices, type Services } from '@services/createServices';
@@ -58,7 +59,9 @@ export function StartupGate({ areFontsReady }: { areFontsReady: boolean }): Reac
     <ServicesProvider services={result.services}>
       <WorkerPageHost />
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <RootNavigator />
+        <LockGate>
+          <RootNavigator />
+        </LockGate>
       </ErrorBoundary>
     </ServicesProvider>
   );

@@ -47,6 +47,8 @@ export type RootStackParamList = {
   YearReview: { year: number };
   About: undefined;
   Appearance: undefined;
+  LockSettings: undefined;
+  Privacy: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

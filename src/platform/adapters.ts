@@ -10,6 +10,7 @@ import type { ImageResizer } from './imageResizer';
 import type { IncomingFiles } from './incomingFiles';
 import type { HttpTransport, NetworkState } from './network';
 import type { PreferenceStore } from './preferenceStore';
+import type { Biometrics, ScreenPrivacy, SecretStore } from './security';
 import type { Clipboard, ShareSheet, ViewCapture } from './sharing';
 import type { MediaSession, SpeechEngine } from './speech';
 import type { SqlDriver } from './sqlConnection';
@@ -21,6 +22,7 @@ import type { ZipArchive } from './zipArchive';
 export interface PlatformAdapters {
   appLifecycle: AppLifecycle;
   backButton: BackButton;
+  biometrics: Biometrics;
   bundledAssets: BundledAssets;
   clipboard: Clipboard;
   crypto: Crypto;
@@ -35,6 +37,8 @@ export interface PlatformAdapters {
   mediaSession: MediaSession;
   networkState: NetworkState;
   preferenceStore: PreferenceStore;
+  screenPrivacy: ScreenPrivacy;
+  secretStore: SecretStore;
   shareSheet: ShareSheet;
   speechEngine: SpeechEngine;
   sqlDriver: SqlDriver;

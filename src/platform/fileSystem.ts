@@ -30,4 +30,6 @@ export interface FileSystem {
   moveEntry(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory recursively. A missing entry is not an error. */
   deleteEntry(path: string): Promise<void>;
+  /** Empties the cache directory in which libraries leave copies, outside the data directory. */
+  clearSystemCache(): Promise<void>;
 }

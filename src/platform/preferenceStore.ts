@@ -1,4 +1,5 @@
 export interface PreferenceStore {
   getValue(key: string): string | undefined;
   setValue(key: string, value: string): void;
+  clearValues(): void;
 }

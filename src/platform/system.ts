@@ -2,6 +2,8 @@ export type Unsubscribe = () => void;
 
 export interface AppLifecycle {
   isForeground(): boolean;
+  /** Discards the JavaScript runtime and launches the app again. */
+  restartApp(): Promise<void>;
   addListener(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 

@@ -6,14 +6,19 @@ import type { PlatformAdapters } from '@platform/adapters';
 
 import { createDataChanges, type DataChanges } from './dataChanges';
 import { createImporter, type Importer } from './import/importer';
+import { createAppLock, type AppLock } from './lock/appLock';
 import { createPassageIndex, type PassageIndex } from './passageSearch/passageIndex';
 import type { Preferences } from './preferences/preferences';
+import { applyNetworkBlock } from './privacy/applyNetworkBlock';
 import { createPublications, type Publications } from './publication/publications';
+import { createReadAloud, type ReadAloud } from './readAloud/readAloud';
 import { getDeviceId } from './startup/deviceId';
+import { deleteOrphanedSecrets, finishPendingWipe } from './startup/wipe';
 import { createSessionTracker, type SessionTracker } from './stats/sessionTracker';
 import { createAssetInstaller, type AssetInstaller } from './storage/assetInstaller';
 import { cleanUpStorage } from './storage/cleanUpStorage';
 import { DATABASE_PATH } from './storage/paths';
+import { createSecrets, type Secrets } from './storage/secrets';
 import { createTaskQueue, type TaskQueue } from './tasks/taskQueue';
 import { createWorkerPage, type WorkerPage } from './workerPage/workerPage';
 
@@ -24,6 +29,7 @@ export interface Environment extends PlatformAdapters {
 
 /** The objects that hold state. A stateless rule is a function that takes the ones it needs. */
 export interface Services extends Environment {
+  appLock: AppLock;
   assetInstaller: AssetInstaller;
   database: Database;
   dataChanges: DataChanges;
@@ -31,6 +37,8 @@ export interface Services extends Environment {
   importer: Importer;
   passageIndex: PassageIndex;
   publications: Publications;
+  readAloud: ReadAloud;
+  secrets: Secrets;
   sessionTracker: SessionTracker;
   taskQueue: TaskQueue;
   workerPage: WorkerPage;
@@ -49,8 +57,14 @@ async function openLibraryDatabase(environment: Environment): Promise<Database> 
 }
 
 export async function createServices(environment: Environment): Promise<Services> {
+  const secrets = createSecrets(environment.secretStore);
+  await finishPendingWipe(environment, secrets);
+  await deleteOrphanedSecrets(environment, secrets);
+
   const core = {
     ...environment,
+    secrets,
+    appLock: await createAppLock({ ...environment, secrets }),
     assetInstaller: createAssetInstaller(environment),
     database: await openLibraryDatabase(environment),
     dataChanges: createDataChanges(),
@@ -59,10 +73,17 @@ export async function createServices(environment: Environment): Promise<Services
   };
   const library = {
     ...core,
-    httpClient: createHttpClient(core, (host, purpose) => logRequest(core.database, host, purpose)),
+    httpClient: applyNetworkBlock(
+      createHttpClient(core, (host, purpose) => logRequest(core.database, host, purpose)),
+      core.preferences,
+    ),
     importer: createImporter(core),
     publications: createPublications(core),
     sessionTracker: createSessionTracker(core),
   };
-  return { ...library, passageIndex: createPassageIndex(library) };
+  return {
+    ...library,
+    passageIndex: createPassageIndex(library),
+    readAloud: createReadAloud(library),
+  };
 }

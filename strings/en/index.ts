@@ -10,10 +10,13 @@ import { flashcards } from './flashcards';
 import { importing } from './importing';
 import { library } from './library';
 import { librarySearch } from './librarySearch';
+import { lock } from './lock';
 import { more } from './more';
 import { network } from './network';
 import { notes } from './notes';
+import { privacy } from './privacy';
 import { quoteCard } from './quoteCard';
+import { readAloud } from './readAloud';
 import { reader } from './reader';
 import { recovery } from './recovery';
 import { shelves } from './shelves';
@@ -33,10 +36,13 @@ export const en = {
   importing,
   library,
   librarySearch,
+  lock,
   more,
   network,
   notes,
   quoteCard,
+  privacy,
+  readAloud,
   reader,
   recovery,
   shelves,

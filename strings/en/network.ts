@@ -1,6 +1,10 @@
 export const network = {
   errors: {
     offline: { title: "You're offline", detail: 'Connect to a network and try again.' },
+    blocked: {
+      title: 'Network use is blocked',
+      detail: 'You can allow it again under More, Privacy.',
+    },
     'invalid-url': {
       title: "That address won't work",
       detail: 'It must be a web address that starts with https:// or http://.',

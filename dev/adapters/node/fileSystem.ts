@@ -39,6 +39,8 @@ export function createNodeFileSystem(resolvePath: PathResolver): FileSystem {
 
   return {
     deleteEntry,
+    // No stand-in writes outside the data directory.
+    clearSystemCache: async () => {},
     appendBytes: async (path, bytes) => fs.appendFile(resolvePath(path), bytes),
     getUri: path => pathToFileURL(resolvePath(path)).href,
     hasEntry: async path => existsSync(resolvePath(path)),

@@ -8,12 +8,19 @@ import { createHttpRelay, type HttpRelay } from './httpRelay';
 import { nodeHttpTransport } from './httpTransport';
 import { createNodeImageResizer } from './imageResizer';
 import { createNodePreferenceStore, type NodePreferenceStore } from './preferenceStore';
+import { createNodeSecretStore } from './secretStore';
 import { createNodeSqlDriver } from './sqlDriver';
 import { createNodeZipArchive } from './zipArchive';
 
 export interface NodeAdapters extends Pick<
   PlatformAdapters,
-  'bundledAssets' | 'fileSystem' | 'httpTransport' | 'imageResizer' | 'sqlDriver' | 'zipArchive'
+  | 'bundledAssets'
+  | 'fileSystem'
+  | 'httpTransport'
+  | 'imageResizer'
+  | 'secretStore'
+  | 'sqlDriver'
+  | 'zipArchive'
 > {
   httpRelay: HttpRelay;
   preferenceStore: NodePreferenceStore;
@@ -30,6 +37,7 @@ export function createNodeAdapters(dataDirectory: string): NodeAdapters {
     httpTransport: nodeHttpTransport,
     imageResizer: createNodeImageResizer(resolvePath),
     preferenceStore: createNodePreferenceStore(resolvePath),
+    secretStore: createNodeSecretStore(createNodeFileSystem(resolvePath)),
     sqlDriver: createNodeSqlDriver(resolvePath),
     zipArchive: createNodeZipArchive(resolvePath),
   };

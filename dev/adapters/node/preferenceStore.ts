@@ -17,6 +17,7 @@ export function createNodePreferenceStore(resolvePath: PathResolver): NodePrefer
 
   return {
     getAllValues,
+    clearValues: () => writeFileSync(filePath, '{}'),
     getValue: key => getAllValues()[key],
     setValue(key, value) {
       writeFileSync(filePath, JSON.stringify({ ...getAllValues(), [key]: value }));

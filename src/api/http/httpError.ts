@@ -1,5 +1,6 @@
 export type HttpErrorCode =
   | 'offline'
+  | 'blocked'
   | 'invalid-url'
   | 'unreachable'
   | 'timeout'

@@ -10,6 +10,8 @@ import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
 import { AppearanceRow } from './components/AppearanceRow';
+import { AppLockRow } from './components/AppLockRow';
+import { PrivacyRow } from './components/PrivacyRow';
 import { ReadingGoalRow } from './components/ReadingGoalRow';
 import { Wordmark } from './components/Wordmark';
 
@@ -24,8 +26,10 @@ export function MoreScreen(): ReactElement {
         <SectionHeading>{getMessage('more.settings')}</SectionHeading>
         <AppearanceRow />
         <ReadingGoalRow />
+        <AppLockRow />
 
         <SectionHeading>{getMessage('common.appName')}</SectionHeading>
+        <PrivacyRow />
         <ListRow
           icon="information-outline"
           tone="accent"

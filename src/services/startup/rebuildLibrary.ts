@@ -1,5 +1,5 @@
 import { createServices, type Environment, type Services } from '../createServices';
-import { BOOKS_DIRECTORY, DATABASE_DIRECTORY } from '../storage/paths';
+import { BOOKS_DIRECTORY, DAMAGED_DATABASES_DIRECTORY, DATABASE_DIRECTORY } from '../storage/paths';
 
 /**
  * Moves the unreadable database aside without deleting it, starts with a new one, and queues an
@@ -7,7 +7,7 @@ import { BOOKS_DIRECTORY, DATABASE_DIRECTORY } from '../storage/paths';
  */
 export async function rebuildLibrary(environment: Environment): Promise<Services> {
   const { fileSystem } = environment;
-  await fileSystem.moveEntry(DATABASE_DIRECTORY, `damaged-databases/${Date.now()}`);
+  await fileSystem.moveEntry(DATABASE_DIRECTORY, `${DAMAGED_DATABASES_DIRECTORY}/${Date.now()}`);
   const services = await createServices(environment);
 
   const entries = await fileSystem.listDirectory(BOOKS_DIRECTORY);

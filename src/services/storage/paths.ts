@@ -20,6 +20,16 @@ export const BOOKS_DIRECTORY = `${CONTENT_DIRECTORY}/books`;
 export const CACHE_ROOT_DIRECTORY = `${CONTENT_DIRECTORY}/cache`;
 export const CACHE_DIRECTORY = `${CACHE_ROOT_DIRECTORY}/${CACHE_VERSION}`;
 
+export const DAMAGED_DATABASES_DIRECTORY = 'damaged-databases';
+
+/** Every top-level directory that the services write. A wipe deletes these. */
+export const USER_DATA_DIRECTORIES = [
+  CONTENT_DIRECTORY,
+  DAMAGED_DATABASES_DIRECTORY,
+  DATABASE_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+];
+
 export function getBookFilePath(sha256: string, format: BookFormat): string {
   return `${BOOKS_DIRECTORY}/${sha256}.${format}`;
 }
