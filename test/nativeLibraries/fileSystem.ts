@@ -82,8 +82,8 @@ export class File extends Entry {
     return new Uint8Array(await fs.promises.readFile(this.path));
   }
 
-  write(content: string | Uint8Array, { append = false } = {}) {
-    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
+  write(content: string | Uint8Array, { append = false, encoding = 'utf8' } = {}) {
+    fs.writeFileSync(this.path, content, { encoding, flag: append ? 'a' : 'w' });
   }
 
   open() {
