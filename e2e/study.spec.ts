@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { range } from 'lodash-es';
 import sharp from 'sharp';
 
+import { insertAnnotation, listAnnotations } from '@database/queries/annotations';
 import { listBooks } from '@database/queries/books';
 import { buildCbz } from '@dev/books/buildComic';
 import { runWithServices } from '@dev/headless/runWithServices';
@@ -218,6 +219,23 @@ test.describe('with the sample library', () => {
     await app.tapButton(/^It is not down/);
     await reader.waitForPage();
     await reader.expectVisibleText('true places never are');
+  });
+
+  test('Notes loads its next page of annotations on scrolling', async ({ app, page }) => {
+    await app.stopApp();
+    await runWithServices(app.dataDirectory, async ({ database }) => {
+      const [annotation] = await listAnnotations(database, {});
+      for (const index of range(110)) {
+        await insertAnnotation(database, { ...annotation, id: `copy-${index}` });
+      }
+    });
+    await app.launchApp();
+    await app.tapControl('tab', 'Notes');
+    await app.getButton('Make flashcard').first().hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      expect(await app.getButton(/^people who will lie/).count()).toBe(1);
+    }).toPass({ intervals: [200] });
   });
 
   test('an export holds the filtered annotations', async ({ app }) => {
