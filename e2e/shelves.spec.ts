@@ -1,4 +1,6 @@
+import { runWithServices } from '@dev/headless/runWithServices';
 import { createNumberedChapters, createTestEpub } from '@test/books';
+import { createNumberedRecords, insertBookRecords } from '@test/library';
 
 import { expect, test } from './support/fixtures';
 
@@ -7,6 +9,19 @@ function createVolume(title: string, seriesIndex: number) {
     <meta name="calibre:series_index" content="${seriesIndex}"/><dc:subject>Epic</dc:subject>`;
   return createTestEpub({ title, metadataXml, chapters: createNumberedChapters(2, 20) });
 }
+
+test('scrolling loads a long list to its end', async ({ app }) => {
+  await app.stopApp();
+  await runWithServices(app.dataDirectory, ({ database }) =>
+    insertBookRecords(database, createNumberedRecords(120)),
+  );
+  await app.launchApp();
+
+  await expect(async () => {
+    await app.finger.swipeBetween({ x: 190, y: 700 }, { x: 190, y: 150 });
+    await expect(app.getBook('Volume 1')).toBeVisible({ timeout: 100 });
+  }).toPass({ intervals: [100] });
+});
 
 test.describe('with three books', () => {
   test.beforeEach(async ({ app, library }) => {
