@@ -39,6 +39,8 @@ export interface BookStructure {
   readingDirection: ReadingDirection;
   /** True if each section is one page, so that progress counts pages and not characters. */
   isPageBased?: boolean;
+  /** True if extracting a resource means unpacking all that precede it. */
+  isSolidArchive?: boolean;
 }
 
 /** What each format implements. Import calls only `readMetadata` and `extractCover`. */

@@ -1,7 +1,7 @@
 export const comic = {
   pages: 'Pages',
   pageFailedTitle: "Can't show this page",
-  pageFailedMessage: 'Its image is damaged. The other pages may still open.',
+  pageFailedMessage: 'Its image is damaged. Other pages may still open.',
   mode: {
     title: 'Reading mode',
     ltr: 'Left to right',

@@ -44,6 +44,15 @@ export async function openCbz(
   };
 }
 
-export function openCbr(file: BookFile, dependencies: ParserDependencies): Promise<BookParser> {
-  return openCbz(file, { ...dependencies, zipArchive: createRarArchive(dependencies) });
+export async function openCbr(
+  file: BookFile,
+  dependencies: ParserDependencies,
+): Promise<BookParser> {
+  const rarArchive = createRarArchive(dependencies);
+  const parser = await openCbz(file, { ...dependencies, zipArchive: rarArchive });
+  const { isSolid } = await rarArchive.loadListing(file.filePath);
+  return {
+    ...parser,
+    readStructure: async () => ({ ...(await parser.readStructure()), isSolidArchive: isSolid }),
+  };
 }

@@ -1,7 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import {
-  MAX_CHUNK_SIZE_BYTES,
+  RAR_CHUNK_SIZE_BYTES,
   type RarListing,
   type WorkerPageFunctions,
 } from '@platform/rpc/workerPage';
@@ -12,16 +12,20 @@ import { BookOpenError } from '../bookOpenError';
 import type { ParserDependencies } from '../bookParser';
 import { assertWithinLimit, MAX_DOCUMENT_SIZE_BYTES } from '../limits';
 
+interface RarArchive extends ZipArchive {
+  loadListing(archivePath: string): Promise<RarListing>;
+}
+
 async function readOutput(page: WorkerPageFunctions, sizeBytes: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(sizeBytes);
-  for (let offset = 0; offset < sizeBytes; offset += MAX_CHUNK_SIZE_BYTES) {
+  for (let offset = 0; offset < sizeBytes; offset += RAR_CHUNK_SIZE_BYTES) {
     bytes.set(fromBase64(await page.readRarOutputChunk(offset)), offset);
   }
   return bytes;
 }
 
 /** Gives one RAR file the zip interface. UnRAR is WebAssembly, so it runs in the worker page. */
-export function createRarArchive({ fileSystem, workerPage }: ParserDependencies): ZipArchive {
+export function createRarArchive({ fileSystem, workerPage }: ParserDependencies): RarArchive {
   let listing: RarListing | undefined;
   const writtenNames = new Set<string>();
 
@@ -34,6 +38,7 @@ export function createRarArchive({ fileSystem, workerPage }: ParserDependencies)
   }
 
   return {
+    loadListing,
     listEntries: async archivePath => (await loadListing(archivePath)).entries,
 
     async extractEntries(archivePath, entryNames, outputDirectory) {

@@ -58,6 +58,9 @@ export function createSectionConverter(resolver: ReferenceResolver): SectionConv
     return { ...sanitizeStylesheet(css, createUrlRewriter(path, resourcePaths)), resourcePaths };
   }
 
+  // The formats without files repeat one style element in every section.
+  const convertStyleElement = memoize(convertStylesheet, (css, path) => `${path}\n${css}`);
+
   const loadStylesheetFile = memoize(async (path: string) =>
     convertStylesheet(await resolver.readStylesheet(path), path),
   );
@@ -76,7 +79,7 @@ export function createSectionConverter(resolver: ReferenceResolver): SectionConv
       }
       visitedPaths.add(path);
       const stylesheet =
-        'css' in source ? convertStylesheet(source.css, path) : await loadStylesheetFile(path);
+        'css' in source ? convertStyleElement(source.css, path) : await loadStylesheetFile(path);
       const imports = stylesheet.importHrefs.map(href => ({ href }));
       stylesheets.push(...(await loadStylesheets(imports, path, visitedPaths)), stylesheet);
     }

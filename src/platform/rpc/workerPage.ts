@@ -2,6 +2,9 @@ import type { ZipEntry } from '../zipArchive';
 
 export const MAX_CHUNK_SIZE_BYTES = 1024 * 1024;
 
+/** Small messages are garbage-collected at once, where large ones pile up during an extraction. */
+export const RAR_CHUNK_SIZE_BYTES = 64 * 1024;
+
 export interface RarListing {
   /** The files in archive order. `headerIndex` counts directories too. */
   entries: (ZipEntry & { headerIndex: number })[];
@@ -14,7 +17,7 @@ export interface RarFunctions {
   listRarEntries(archiveId: string): Promise<RarListing>;
   /** Unpacks one entry in the page's memory, and returns its size in bytes. */
   unpackRarEntry(archiveId: string, headerIndex: number): Promise<number>;
-  /** Returns at most `MAX_CHUNK_SIZE_BYTES` bytes of that entry as base64. */
+  /** Returns at most `RAR_CHUNK_SIZE_BYTES` bytes of that entry as base64. */
   readRarOutputChunk(offset: number): Promise<string>;
 }
 

@@ -1,7 +1,8 @@
 import { range } from 'lodash-es';
 
-import type { InputFileFunctions } from '@platform/rpc/workerPage';
+import { RAR_CHUNK_SIZE_BYTES, type InputFileFunctions } from '@platform/rpc/workerPage';
 
+import { reuseBuffer } from './reuseBuffer';
 import type { SeekOrigin } from './unrar';
 import { readInputRange } from '../../inputFile';
 
@@ -48,7 +49,11 @@ export class InputWindow {
 
   /** Replaces the data that was loaded before. */
   async loadData(offset: number, length: number): Promise<void> {
-    const bytes = await readInputRange(this.host, offset, this.clampLength(offset, length));
+    const bytes = reuseBuffer(this.data.bytes, this.clampLength(offset, length));
+    for (let start = 0; start < bytes.length; start += RAR_CHUNK_SIZE_BYTES) {
+      const chunkLength = Math.min(RAR_CHUNK_SIZE_BYTES, bytes.length - start);
+      bytes.set(await readInputRange(this.host, offset + start, chunkLength), start);
+    }
     this.data = { offset, bytes };
   }
 

@@ -2,6 +2,7 @@ import { MAX_ARCHIVE_ENTRY_COUNT } from '@formats/limits';
 import type { InputFileFunctions, RarListing } from '@platform/rpc/workerPage';
 
 import { InputWindow } from './InputWindow';
+import { reuseBuffer } from './reuseBuffer';
 import {
   ARCHIVE_FLAGS,
   ENTRY_FLAGS,
@@ -169,7 +170,7 @@ export class RarReader {
       const offset = this.dataOffsetsByHeaderIndex.get(cursor.nextHeaderIndex);
       await this.input.loadData(offset ?? this.input.position, header.packSize + DATA_MARGIN_BYTES);
     }
-    this.output = new Uint8Array(isSkipped ? 0 : header.unpSize);
+    this.output = reuseBuffer(this.output, isSkipped ? 0 : header.unpSize);
     this.outputLength = 0;
     this.assertSuccess(cursor.archive.readFile(isSkipped));
     cursor.nextHeaderIndex++;

@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import {
-  MAX_CHUNK_SIZE_BYTES,
+  RAR_CHUNK_SIZE_BYTES,
   type InputFileFunctions,
   type RarFunctions,
 } from '@platform/rpc/workerPage';
@@ -32,7 +32,7 @@ export function createRarFunctions(getHost: () => InputFileFunctions): RarFuncti
       if (!current) {
         throw new Error('readRarOutputChunk was called before unpackRarEntry');
       }
-      return toBase64(current.reader.output.subarray(offset, offset + MAX_CHUNK_SIZE_BYTES));
+      return toBase64(current.reader.output.subarray(offset, offset + RAR_CHUNK_SIZE_BYTES));
     },
   };
 }

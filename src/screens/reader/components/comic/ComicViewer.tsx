@@ -16,18 +16,18 @@ import { useReader } from '../../hooks/useReader';
 import { useStableInsets } from '../../hooks/useStableInsets';
 
 export function ComicViewer(): ReactElement {
-  const { book, publication } = useReader();
+  const { publication } = useReader();
   const [mode] = useComicMode();
 
-  // Reaching a page of a RAR archive can mean unpacking all before it, so that is done only once.
+  // Reaching a page of a solid archive means unpacking all before it, so that is done only once.
   useEffect(() => {
-    if (book.format === 'cbr') {
+    if (publication.structure.isSolidArchive) {
       const abortController = new AbortController();
       // A page that cannot be extracted is reported when the user reaches it.
       extractAllComicPages(publication, abortController.signal).catch(() => {});
       return () => abortController.abort();
     }
-  }, [book.format, publication]);
+  }, [publication]);
 
   if (mode === null) {
     return <ActivityIndicator aria-label={getMessage('common.loading')} style={styles.loading} />;

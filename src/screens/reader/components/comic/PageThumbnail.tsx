@@ -1,13 +1,16 @@
+import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@components/Touchable';
+import { useServices } from '@hooks/useServices';
+import { loadComicThumbnail } from '@services/publication/comicPages';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS } from '@theme/tokens';
 
-import { useComicPageQuery } from './useComicPageQuery';
+import { useReader } from '../../hooks/useReader';
 
 const RING_WIDTH = 2;
 const THUMBNAIL_ASPECT_RATIO = 0.72;
@@ -26,7 +29,13 @@ export function PageThumbnail({
   onPress,
 }: PageThumbnailProps): ReactElement {
   const { colors } = useAppTheme();
-  const { data: page } = useComicPageQuery(pageIndex);
+  const services = useServices();
+  const { book, publication } = useReader();
+  const { data: uri } = useQuery({
+    queryKey: ['comicThumbnail', book.id, pageIndex],
+    queryFn: ({ signal }) => loadComicThumbnail(publication, pageIndex, services, signal),
+    gcTime: 0,
+  });
   return (
     <Touchable
       aria-label={getMessage('reader.pageNumber', { number: pageIndex + 1 })}
@@ -35,7 +44,7 @@ export function PageThumbnail({
       style={[styles.ring, { width, borderColor: isCurrent ? colors.primary : 'transparent' }]}
     >
       <Image
-        source={page?.uri}
+        source={uri}
         recyclingKey={String(pageIndex)}
         cachePolicy="memory"
         contentPosition="top"

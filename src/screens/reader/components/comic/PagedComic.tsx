@@ -16,8 +16,8 @@ import { useComicPageQuery } from './useComicPageQuery';
 import { useComicViewer } from './useComicViewer';
 import { useReader, useReaderState } from '../../hooks/useReader';
 
-/** The visible page and two on each side. */
-const MOUNTED_PAGE_COUNT = 5;
+/** The visible page and one on each side, each of which is decoded at full resolution. */
+const MOUNTED_PAGE_COUNT = 3;
 /** The width of a fully zoomed page, in screen widths. */
 const MAX_ZOOMED_WIDTH = 3;
 
