@@ -21,6 +21,12 @@ const SUPPRESSED_MENU_ITEMS: SuppressMenuItem[] = [
   'share',
 ];
 
+// On iOS, /var is a link to /private/var, and WebKit may report either.
+function isSamePage(url: string, pageUri: string): boolean {
+  const removePrivatePrefix = (uri: string): string => uri.replace('file:///private/', 'file:///');
+  return removePrivatePrefix(url) === removePrivatePrefix(pageUri);
+}
+
 export function NativeWebView({
   ref,
   pageUri,
@@ -44,7 +50,7 @@ export function NativeWebView({
       allowingReadAccessToURL={readableDirectoryUri}
       // A URL outside the whitelist would open in the system browser without asking.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={request => request.url === pageUri}
+      onShouldStartLoadWithRequest={request => isSamePage(request.url, pageUri)}
       onMessage={event => onMessage(event.nativeEvent.data)}
       onRenderProcessGone={onTerminate}
       onContentProcessDidTerminate={onTerminate}

@@ -57,6 +57,11 @@ export class Navigator {
   }
 
   goToLocator(locator: Locator, placement: Placement): void {
+    if (!this.layout) {
+      // The first section may be damaged, and the rest of the book still readable.
+      this.anchor = locator;
+      this.updateLayout(this.context.settings);
+    }
     this.enqueueOperation(async () => {
       await this.layout?.showLocator(locator, placement);
       this.emitLocation('jump');

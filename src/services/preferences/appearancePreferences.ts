@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ACCENT_NAMES } from '@theme/accents';
 
-import { defineObjectPreference, type PreferenceValue } from './defineObjectPreference';
+import { defineObjectPreference } from './defineObjectPreference';
 
 export const COLOR_SCHEME_SETTINGS = ['system', 'light', 'dark'] as const;
 
@@ -11,5 +11,3 @@ export const APPEARANCE_PREFERENCES = defineObjectPreference('appearance', {
   accent: z.enum([...ACCENT_NAMES, 'wallpaper']).catch('ink'),
   isPureBlack: z.boolean().catch(false),
 });
-
-export type AppearancePreferences = PreferenceValue<typeof APPEARANCE_PREFERENCES>;

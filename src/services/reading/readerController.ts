@@ -30,8 +30,6 @@ export interface ReaderController {
   viewerListener: ViewerListener;
   jumpToLocator(locator: Locator, options: JumpOptions): void;
   returnFromJump(): void;
-  /** Makes the visible page the reading position, and dismisses the Back chip. */
-  confirmPosition(): void;
   setDecorations(group: string, decorations: Decoration[]): void;
   /** A tap that no handler consumes shows the chrome. */
   addTapHandler(handler: TapHandler): Unsubscribe;
@@ -170,13 +168,6 @@ export function createReaderController(
         store.setState({ returnStack: returnStack.slice(0, -1) });
         showLocator(origin.locator, { placement: 'top', isProvisional: origin.isProvisional });
       }
-    },
-
-    confirmPosition() {
-      const state = store.getState();
-      policy.beginJump(false);
-      trackWrite(writer.writePosition(state.position, state.summary.progress));
-      store.setState({ returnStack: [] });
     },
 
     setDecorations(group, decorations) {

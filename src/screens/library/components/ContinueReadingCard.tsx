@@ -52,7 +52,7 @@ export function ContinueReadingCard({ book }: { book: Book }): ReactElement {
           <SerifTitle numberOfLines={1} style={styles.title}>
             {book.title}
           </SerifTitle>
-          <SecondaryText variant="bodySmall" numberOfLines={1}>
+          <SecondaryText variant="bodySmall" numberOfLines={2}>
             {compact(details).join(' · ')}
           </SecondaryText>
           <ProgressBar progress={book.progress} style={styles.progress} />

@@ -11,7 +11,7 @@ import { FloatingPill } from '../chrome/FloatingPill';
 
 /** Leads back to the position before the last jump. */
 export function ReturnChip(): ReactElement | null {
-  const { publication, returnFromJump, confirmPosition } = useReader();
+  const { publication, store, returnFromJump } = useReader();
   const origin = useReaderState(state => state.returnStack.at(-1));
 
   if (!origin) {
@@ -25,7 +25,11 @@ export function ReturnChip(): ReactElement | null {
         label={getMessage('reader.backToPosition', { progress })}
         onPress={returnFromJump}
       />
-      <IconAction icon="close" label={getMessage('reader.stayHere')} onPress={confirmPosition} />
+      <IconAction
+        icon="close"
+        label={getMessage('reader.stayHere')}
+        onPress={() => store.setState({ returnStack: [] })}
+      />
     </FloatingPill>
   );
 }
