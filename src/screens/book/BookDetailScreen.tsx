@@ -53,6 +53,11 @@ function BookDetail({ book }: { book: Book }): ReactElement {
         <OverflowMenu
           items={[
             {
+              icon: 'book-sync-outline',
+              title: getMessage('hardcover.link'),
+              onPress: () => navigation.navigate('HardcoverLink', { bookId: book.id }),
+            },
+            {
               icon: 'trash-can-outline',
               title: getMessage('common.delete'),
               onPress: () => setActionName('delete'),
