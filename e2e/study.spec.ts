@@ -6,6 +6,7 @@ import { insertAnnotation, listAnnotations } from '@database/queries/annotations
 import { listBooks } from '@database/queries/books';
 import { buildCbz } from '@dev/books/buildComic';
 import { runWithServices } from '@dev/headless/runWithServices';
+import { seedLanguagePack } from '@dev/sample/seedLanguagePack';
 import { createHighlight } from '@services/annotations/createAnnotation';
 import { createTestEpub } from '@test/books';
 import { createNumberedPages } from '@test/comics';
@@ -22,11 +23,20 @@ function getStoredAnnotations(app: AppDriver) {
 }
 
 /** Returns the distinct texts that the page draws as decorations, without white space. */
-function getDrawnTexts(reader: ReaderDriver) {
-  return reader.frame.locator('css:light=body').evaluate(() => {
-    const ranges = [...CSS.highlights.values()].flatMap(highlight => [...highlight]);
-    return [...new Set(ranges.map(drawnRange => String(drawnRange).replace(/\s/g, '')))].sort();
-  });
+function getDrawnTextsByStyle(reader: ReaderDriver) {
+  return reader.frame
+    .locator('css:light=body')
+    .evaluate(() =>
+      [...CSS.highlights.values()].map(highlight =>
+        [
+          ...new Set([...highlight].map(drawnRange => String(drawnRange).replace(/\s/g, ''))),
+        ].sort(),
+      ),
+    );
+}
+
+async function getDrawnTexts(reader: ReaderDriver) {
+  return [...new Set((await getDrawnTextsByStyle(reader)).flat())].sort();
 }
 
 async function openWithHighlight(app: AppDriver, reader: ReaderDriver) {
@@ -90,10 +100,11 @@ test('a selection across a page and paragraphs becomes one highlight', async ({ 
   expect((await reader.measureScreen()).clippedText).toBe('');
 });
 
-test('200 overlapping highlights cover their own text, with and without bionic reading', async ({
+test('200 overlapping highlights cover their own text under bionic, interlinear and read-aloud marks', async ({
   app,
   reader,
 }) => {
+  test.slow();
   const body = range(12)
     .map(
       index =>
@@ -114,6 +125,7 @@ test('200 overlapping highlights cover their own text, with and without bionic r
       fc.tuple(fc.nat(characters.length - 70), fc.integer({ min: 3, max: 60 })),
       { seed: 7, numRuns: 200 },
     );
+    await seedLanguagePack(services);
     const texts = new Set<string>();
     for (const [index, length] of spans) {
       const text = characters.slice(index, index + length).join('');
@@ -127,10 +139,22 @@ test('200 overlapping highlights cover their own text, with and without bionic r
     return [...texts].sort();
   });
 
-  for (const isBionicEnabled of [false, true]) {
-    await app.launchWithPreferences('reader', { isBionicEnabled });
-    await reader.openBook('Test Book');
-    await expect.poll(() => getDrawnTexts(reader)).toEqual(expectedTexts);
+  const [{ id: bookId }] = app.queryDatabase('SELECT id FROM books');
+  for (const interlinearBookIds of [[], [bookId]]) {
+    await app.launchWithPreferences('language', { interlinearBookIds });
+    for (const isBionicEnabled of [false, true]) {
+      await app.launchWithPreferences('reader', { isBionicEnabled });
+      await reader.openBook('Test Book');
+      await expect(reader.getContent('interlinear-row').first()).toBeAttached({
+        attached: interlinearBookIds.length > 0,
+      });
+      await expect.poll(() => getDrawnTexts(reader)).toEqual(expectedTexts);
+
+      await app.callDevice('stopSpeechClock');
+      await reader.tapTool('Listen');
+      await expect.poll(async () => (await getDrawnTextsByStyle(reader)).length).toBeGreaterThan(1);
+      await expect.poll(() => getDrawnTextsByStyle(reader)).toContainEqual(expectedTexts);
+    }
   }
 });
 

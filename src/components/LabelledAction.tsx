@@ -29,7 +29,8 @@ export function LabelledAction({
       <Icon name={icon} color={isActive ? colors.primary : colors.onSurface} />
       <SecondaryText
         variant="labelMedium"
-        numberOfLines={2}
+        adjustsFontSizeToFit
+        numberOfLines={label.includes(' ') ? 2 : 1}
         maxFontSizeMultiplier={1.3}
         style={[styles.label, isActive && { color: colors.primary }]}
       >
@@ -47,5 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
   },
-  label: { textAlign: 'center' },
+  label: { textAlign: 'center', letterSpacing: 0 },
 });

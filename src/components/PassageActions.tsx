@@ -118,7 +118,7 @@ export function HighlightActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: SPACING.xs, padding: SPACING.xs },
+  actions: { gap: SPACING.xs, paddingVertical: SPACING.xs },
   divider: { marginHorizontal: SPACING.md },
   row: { flexDirection: 'row' },
 });

@@ -24,14 +24,24 @@ interface SheetProps {
   onDismiss(): void;
   /** Without a scrim, changes to the content behind the sheet show in their true colours. */
   hasScrim?: boolean;
+  /** A fixed height, for content that does its own scrolling. The screen's height limits it. */
+  height?: number;
   children: ReactNode;
 }
 
 /** A bottom sheet that is open while it is mounted. It fits its content, and scrolls if needed. */
-export function Sheet({ label, onDismiss, hasScrim = true, children }: SheetProps): ReactElement {
+export function Sheet({
+  label,
+  onDismiss,
+  hasScrim = true,
+  height,
+  children,
+}: SheetProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useSafeAreaFrame();
+  const { width, height: screenHeight } = useSafeAreaFrame();
+  const topInset = insets.top + SPACING.xl;
+  const isFixed = height !== undefined;
   const marginHorizontal = Math.max((width - MAX_CONTENT_WIDTH) / 2, insets.left, insets.right);
   useBackButton(onDismiss);
 
@@ -47,6 +57,17 @@ export function Sheet({ label, onDismiss, hasScrim = true, children }: SheetProp
     />
   );
 
+  const content = (
+    <View
+      role="dialog"
+      aria-label={label}
+      onAccessibilityEscape={onDismiss}
+      style={[{ paddingBottom: insets.bottom + SPACING.lg }, isFixed && styles.fixedContent]}
+    >
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+
   return (
     <Portal>
       <BottomSheet
@@ -60,22 +81,22 @@ export function Sheet({ label, onDismiss, hasScrim = true, children }: SheetProp
         activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
         animationConfigs={{ duration: TRANSITION_DURATION_MS }}
         keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.xl}
+        topInset={topInset}
+        snapPoints={isFixed ? [Math.min(height, screenHeight - topInset)] : undefined}
+        enableDynamicSizing={!isFixed}
+        enableContentPanningGesture={!isFixed}
         backdropComponent={renderBackdrop}
         backgroundComponent={null}
         handleComponent={SheetHandle}
         style={[styles.sheet, { marginHorizontal, backgroundColor: colors.card }]}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={label}
-            onAccessibilityEscape={onDismiss}
-            style={{ paddingBottom: insets.bottom + SPACING.lg }}
-          >
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
-        </BottomSheetScrollView>
+        {isFixed ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {content}
+          </BottomSheetScrollView>
+        )}
       </BottomSheet>
     </Portal>
   );
@@ -92,6 +113,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
     boxShadow: SHADOW.floating,
   },
+  fixedContent: { flex: 1 },
   clearBackdrop: { backgroundColor: 'transparent' },
   handle: {
     alignSelf: 'center',

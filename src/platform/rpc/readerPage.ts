@@ -1,14 +1,26 @@
 import type { LinkTarget, ReadingDirection } from '@formats/bookParser';
 import type { Locator } from '@formats/locator';
-import type { PageSize, SectionSlice } from '@formats/section';
+import type { PageSize, SectionSlice, TextRange } from '@formats/section';
 
 import type { Decoration, Placement, Viewer, ViewerListener } from '../viewer';
 
 export const READING_MODES = ['paged', 'scroll'] as const;
 export const PAGE_ANIMATIONS = ['slide', 'cover', 'fade', 'none'] as const;
 export const TEXT_ALIGNMENTS = ['left', 'justified'] as const;
+export const INTERLINEAR_LAYOUTS = ['sideBySide', 'stacked'] as const;
 
 export type PageAnimation = (typeof PAGE_ANIMATIONS)[number];
+
+export interface InterlinearSettings {
+  layout: (typeof INTERLINEAR_LAYOUTS)[number];
+  /** Increases when more sentences have a translation. */
+  revision: number;
+}
+
+export interface InterlinearSentence extends TextRange {
+  /** Null is drawn as a skeleton. */
+  translation: string | null;
+}
 
 /** A change to any of these lays the text out again. */
 export interface LayoutSettings {
@@ -22,6 +34,7 @@ export interface LayoutSettings {
   alignment: (typeof TEXT_ALIGNMENTS)[number];
   isTwoColumnEnabled: boolean;
   isBionicEnabled: boolean;
+  interlinear: InterlinearSettings | null;
   /** Space at the edges of the page that the text must leave free. */
   insets: { top: number; bottom: number; horizontal: number };
 }
@@ -58,6 +71,8 @@ export interface ReaderSlice extends SectionSlice {
   visibleStartOffset: number;
   stylesheets: string[];
   fixedPageSize: PageSize | null;
+  /** Present while interlinear text is on. */
+  sentences?: InterlinearSentence[];
 }
 
 export interface ReaderPageFunctions extends Viewer {

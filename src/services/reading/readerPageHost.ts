@@ -22,8 +22,13 @@ export function createReaderHostFunctions(
   return {
     ...reader.viewerListener,
     reportError: onError,
-    loadSlice: request => loadReaderSlice(publication, request),
     openExternalLink: url => reader.openPanel({ name: 'externalLink', url }),
+
+    async loadSlice(request) {
+      const slice = await loadReaderSlice(publication, request);
+      const { loadInterlinearSentences } = reader.store.getState();
+      return { ...slice, sentences: await loadInterlinearSentences?.(slice.sectionIndex, slice) };
+    },
 
     async openInternalLink(target, isNoteReference) {
       const locator = await resolveLinkTarget(publication, target);

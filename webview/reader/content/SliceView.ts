@@ -5,6 +5,7 @@ import type { PageSize } from '@formats/section';
 import type { LayoutSettings, ReaderSlice } from '@platform/rpc/readerPage';
 
 import { applyBionicMarkup } from './bionic';
+import { applyInterlinearMarkup } from './interlinear';
 import { expandMathFences } from './mathFences';
 import { parseSlice } from './parseSlice';
 import { getSliceStylesheets, hasColorSchemeRules } from './stylesheets';
@@ -33,6 +34,14 @@ export class SliceView {
     expandMathFences(this.html);
     if (settings.isBionicEnabled && !slice.fixedPageSize) {
       applyBionicMarkup(this.html);
+    }
+    if (settings.interlinear && slice.sentences && !slice.fixedPageSize) {
+      applyInterlinearMarkup(
+        this.html,
+        slice.visibleStartOffset,
+        slice.sentences,
+        settings.interlinear,
+      );
     }
     this.html.querySelectorAll('a[data-link]:not([role])').forEach(link => (link.role = 'link'));
     this.index = new TextIndex(this.html, slice.visibleStartOffset);

@@ -4,6 +4,7 @@ import type { ReaderSlice } from '@platform/rpc/readerPage';
 
 import darkThemeCss from './darkTheme.text.css';
 import fixedPageCss from './fixedPage.text.css';
+import interlinearCss from './interlinear.text.css';
 import reflowableCss from './reflowable.text.css';
 
 const COLOR_SCHEME_QUERY_PATTERN = /\(\s*prefers-color-scheme\s*:\s*(dark|light)\s*\)/g;
@@ -16,7 +17,7 @@ function createStylesheet(css: string): CSSStyleSheet {
   return stylesheet;
 }
 
-const reflowableStylesheet = createStylesheet(reflowableCss);
+const reflowableStylesheet = createStylesheet(reflowableCss + interlinearCss);
 const fixedPageStylesheet = createStylesheet(fixedPageCss);
 const darkThemeStylesheet = createStylesheet('');
 export const decorationStylesheet = createStylesheet('');

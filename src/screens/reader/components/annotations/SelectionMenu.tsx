@@ -11,6 +11,7 @@ import { getMessage } from '@strings/messages';
 
 import { FloatingMenu } from './FloatingMenu';
 import { useReader } from '../../hooks/useReader';
+import { LookupActions } from '../language/LookupActions';
 import { ListenAction } from '../readAloud/ListenAction';
 
 /** A feature that acts on selected text adds its `LabelledAction` to the row. */
@@ -48,6 +49,7 @@ export function SelectionMenu({ selection }: { selection: TextSelection }): Reac
           label={getMessage('notes.menu.note')}
           onPress={noteMutation.mutate}
         />
+        <LookupActions selection={selection} onDone={clearSelection} />
         <ListenAction />
         <SharePassageActions
           passage={{ text: selection.text, bookTitle: book.title, bookAuthor: book.author }}

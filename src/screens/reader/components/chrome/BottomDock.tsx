@@ -8,8 +8,10 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
 import { SlidingBar } from './SlidingBar';
 import { useReaderState } from '../../hooks/useReader';
 import { AutoScrollControls } from '../comfort/AutoScrollControls';
+import { InterlinearChip } from '../language/InterlinearControls';
 import { NextBookOffer } from '../navigation/NextBookOffer';
 import { ReturnChip } from '../navigation/ReturnChip';
+import { SyncedPositionChip } from '../navigation/SyncedPositionChip';
 import { ReadAloudDock } from '../readAloud/ReadAloudDock';
 
 /** The bottom bar, and the floating controls that sit above it while it is shown. */
@@ -21,12 +23,14 @@ export function BottomDock({ children }: { children: ReactNode }): ReactElement 
 
   return (
     <View style={styles.dock}>
+      <SyncedPositionChip />
       {!isSearchOpen && (
         <View style={[styles.floatingControls, { marginBottom }]}>
           <NextBookOffer />
           <ReturnChip />
           <AutoScrollControls />
           <ReadAloudDock />
+          <InterlinearChip />
         </View>
       )}
       <SlidingBar edge="bottom" isVisible={isChromeVisible}>

@@ -1,13 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { LabelledAction } from '@components/LabelledAction';
 import { getMessage } from '@strings/messages';
 
 import { ToolRow } from './ToolRow';
 import { useReader } from '../../hooks/useReader';
+import { AssistantAction } from '../assistant/AssistantAction';
+import { InterlinearAction } from '../language/InterlinearControls';
 import { ListenAction } from '../readAloud/ListenAction';
 
-export function Toolbar(): ReactElement {
+interface ToolbarProps {
+  /** True for the printed pages of a PDF, whose text cannot be restyled. */
+  hasFixedPages?: boolean;
+  /** Tools of one kind of book. */
+  children?: ReactNode;
+}
+
+export function Toolbar({ hasFixedPages = false, children }: ToolbarProps): ReactElement {
   const { openPanel } = useReader();
   return (
     <ToolRow>
@@ -17,11 +26,14 @@ export function Toolbar(): ReactElement {
         onPress={() => openPanel({ name: 'contents' })}
       />
       <LabelledAction
-        icon="format-size"
+        icon={hasFixedPages ? 'crop' : 'format-size'}
         label={getMessage('reader.display')}
-        onPress={() => openPanel({ name: 'display' })}
+        onPress={() => openPanel({ name: hasFixedPages ? 'pdfDisplay' : 'display' })}
       />
+      {children}
       <ListenAction />
+      {!hasFixedPages && <InterlinearAction />}
+      <AssistantAction />
     </ToolRow>
   );
 }

@@ -15,6 +15,7 @@ import { LightSliders, SystemBrightnessButton } from './LightControls';
 import { PreferenceSlider } from './PreferenceSlider';
 import { ScreenSwitches } from './ScreenControls';
 import { useReader } from '../../hooks/useReader';
+import { TapToDefineRow } from '../language/TapToDefineRow';
 
 export function ComfortTab(): ReactElement {
   const { startAutoScroll } = useReader();
@@ -38,6 +39,7 @@ export function ComfortTab(): ReactElement {
         onChange={isBionicEnabled => updatePreferences({ isBionicEnabled })}
       />
       <ScreenSwitches />
+      <TapToDefineRow />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { usePreferences } from '@hooks/usePreferences';
+import { usePreferenceField, usePreferences } from '@hooks/usePreferences';
 import type { ReaderPageSettings } from '@platform/rpc/readerPage';
+import { LANGUAGE_PREFERENCES } from '@services/preferences/languagePreferences';
 import { READER_PREFERENCES } from '@services/preferences/readerPreferences';
 import { useAppTheme } from '@theme/appTheme';
 import { mixColors } from '@theme/palette';
@@ -25,10 +26,14 @@ export function usePageSettings(): ReaderPageSettings {
   const isAutoScrolling = useReaderState(
     state => state.autoScroll === 'running' && !state.panel && !state.isSearchOpen,
   );
+  const isInterlinear = useReaderState(state => state.loadInterlinearSentences !== null);
+  const revision = useReaderState(state => state.interlinearRevision);
+  const interlinearLayout = usePreferenceField(LANGUAGE_PREFERENCES, 'interlinearLayout');
 
   return {
     layout: {
-      mode: preferences.mode,
+      mode: isInterlinear ? 'paged' : preferences.mode,
+      interlinear: isInterlinear ? { layout: interlinearLayout, revision } : null,
       pageAnimation: preferences.pageAnimation,
       fontFamily: READING_FONTS[preferences.font].cssFamily,
       fontSize: preferences.fontSize,

@@ -1,0 +1,4 @@
+import { launchWebKit } from '../support/browserEngine';
+import { describeTranslatorPage } from '../support/describeTranslatorPage';
+
+describeTranslatorPage(launchWebKit);

@@ -1,0 +1,4 @@
+import { launchChromium } from './support/browserEngine';
+import { describeTranslatorPage } from './support/describeTranslatorPage';
+
+describeTranslatorPage(launchChromium);

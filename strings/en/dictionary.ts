@@ -1,0 +1,16 @@
+export const dictionary = {
+  sheet: 'Dictionary and translation',
+  tabs: { define: 'Define', translate: 'Translate' },
+  pronounce: 'Pronounce %{word}',
+  noVoice: 'This phone has no offline voice for that language.',
+  inflectedFrom: 'from %{lemma}',
+  synonyms: 'Synonyms',
+  showAll: 'All %{count} meanings',
+  saveCard: 'Save as card',
+  cardSaved: 'Saved',
+  notFoundTitle: 'Not in the dictionary',
+  notFoundMessage: 'The dictionary holds English words and short phrases, and few names.',
+  translateInstead: 'Translate it',
+  tapToDefine: 'Tap to define',
+  tapModes: { outsideCenter: 'Outside the centre', everyWord: 'Every word', off: 'Off' },
+};
