@@ -38,5 +38,10 @@ export function serveAdapters(socket: WebSocket, profileName: string): void {
     post: data => socket.send(data),
     on: listener => socket.on('message', listener),
   });
-  socket.on('close', () => connectionsByName.forEach(connection => connection.closeConnection()));
+  socket.on('close', async () => {
+    connectionsByName.forEach(connection => connection.closeConnection());
+    const adapters = await adaptersPromise?.catch(() => undefined);
+    await adapters?.httpListener.stopListening();
+    await adapters?.peerDiscovery.stopDiscovery();
+  });
 }

@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider, Text } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
-import { BookCover } from '@components/BookCover';
+import { BookSummaryRow } from '@components/BookSummaryRow';
 import { Icon } from '@components/Icon';
 import { ListRow } from '@components/ListRow';
 import { Sheet } from '@components/Sheet';
-import { Touchable } from '@components/Touchable';
-import { SecondaryText } from '@components/Typography';
 import type { Book } from '@database/queries/books';
 import { formatAuthor, formatBookFormat } from '@strings/bookLabels';
 import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
 import { BookActionPanel, type BookActionName } from './BookActionPanel';
+import { RemoveDownloadRow } from './RemoveDownloadRow';
+import { useConvertToEpub } from '../../hooks/useConvertToEpub';
 import { useReadLaterToggle } from '../../hooks/useReadLaterToggle';
 
 interface BookActionsSheetProps {
@@ -32,6 +32,7 @@ export function BookActionsSheet({
   const navigation = useNavigation();
   const [actionName, setActionName] = useState<BookActionName | null>(null);
   const { isQueued, toggleReadLater } = useReadLaterToggle([book.id]);
+  const convertToEpub = useConvertToEpub(book);
   const bookId = book.id;
 
   function dismissAndRun(action: () => void): void {
@@ -51,22 +52,14 @@ export function BookActionsSheet({
   }
   return (
     <Sheet label={book.title} onDismiss={onDismiss}>
-      <Touchable
-        aria-label={getMessage('book.details')}
+      <BookSummaryRow
+        book={book}
+        description={`${formatAuthor(book)} · ${formatBookFormat(book)}`}
+        label={getMessage('book.details')}
         onPress={() => dismissAndRun(() => navigation.navigate('BookDetail', { bookId }))}
-        style={styles.header}
       >
-        <BookCover book={book} width={44} />
-        <View style={styles.text}>
-          <Text variant="titleMedium" numberOfLines={2}>
-            {book.title}
-          </Text>
-          <SecondaryText numberOfLines={1}>
-            {formatAuthor(book)} · {formatBookFormat(book)}
-          </SecondaryText>
-        </View>
         <Icon name="information-outline" />
-      </Touchable>
+      </BookSummaryRow>
       <Divider style={styles.divider} />
       <ListRow
         icon="pencil-outline"
@@ -88,6 +81,18 @@ export function BookActionsSheet({
         title={getMessage(isQueued ? 'shelves.readLater.remove' : 'shelves.readLater.add')}
         onPress={() => dismissAndRun(toggleReadLater)}
       />
+      {book.format === 'pdf' && (
+        <ListRow
+          icon="file-swap-outline"
+          title={getMessage('pdf.conversion.action')}
+          onPress={() => dismissAndRun(convertToEpub)}
+        />
+      )}
+      <ListRow
+        icon="access-point"
+        title={getMessage('nearby.title')}
+        onPress={() => dismissAndRun(() => navigation.navigate('Nearby', { bookId }))}
+      />
       {onSelect && (
         <ListRow
           icon="checkbox-multiple-outline"
@@ -95,6 +100,7 @@ export function BookActionsSheet({
           onPress={() => dismissAndRun(onSelect)}
         />
       )}
+      <RemoveDownloadRow book={book} onDismiss={onDismiss} />
       <ListRow
         icon="trash-can-outline"
         tone="destructive"
@@ -106,14 +112,5 @@ export function BookActionsSheet({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
-  },
-  text: { flex: 1 },
-  divider: { marginBottom: SPACING.xs },
+  divider: { marginVertical: SPACING.xs },
 });
