@@ -5,6 +5,7 @@ const ZIP_TYPES = ['public.data', 'com.pkware.zip-archive'];
 /** A type with `extensions` is unknown to iOS, so the app declares it. */
 const FILE_TYPES = [
   { name: 'EPUB book', identifier: 'org.idpf.epub-container', mimeTypes: ['application/epub+zip'] },
+  { name: 'PDF document', identifier: 'com.adobe.pdf', mimeTypes: ['application/pdf'] },
   { name: 'Plain text', identifier: 'public.plain-text', mimeTypes: ['text/plain'] },
   {
     // The type of a .fb2.zip file.

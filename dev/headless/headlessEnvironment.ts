@@ -20,10 +20,15 @@ export function createHeadlessEnvironment(
     ...nodeAdapters,
     ...device.adapters,
     crypto: portableCrypto,
-    documentPicker: { pickFiles: async () => [], pickDirectoryFiles: async () => null },
+    documentPicker: {
+      pickFiles: async () => [],
+      pickDirectoryFiles: async () => null,
+      pickOutputDirectory: async () => null,
+    },
     imagePicker: { pickImage: async () => null },
     preferences: createPreferences(nodeAdapters.preferenceStore),
     viewCapture: { captureView: () => Promise.reject(new Error('Node renders no views')) },
+    NativePdfView: () => null,
     WebView: () => null,
   };
 }

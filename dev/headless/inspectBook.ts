@@ -11,6 +11,7 @@ import { describeLocalFile } from './headlessEnvironment';
 const IMPORT_STATUSES: Partial<Record<BookOpenErrorCode, string>> = {
   'drm-protected': 'drm-protected',
   'encrypted-archive': 'password-required',
+  'password-required': 'password-required',
 };
 
 async function listPageNames(publication: Publication): Promise<string[]> {
@@ -35,6 +36,7 @@ async function describeBook(
     tocEntryCount: publication.structure.tableOfContents.length,
     sectionCount: publication.sectionCount,
     pageCount: publication.structure.isPageBased ? publication.sectionCount : null,
+    hasTextLayer: book.format === 'pdf' ? !publication.structure.isScan : undefined,
     pageNames: getBookKind(book.format) === 'comic' ? await listPageNames(publication) : undefined,
     text: (await publication.loadSectionTexts()).join('\n'),
   };

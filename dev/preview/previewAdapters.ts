@@ -3,14 +3,15 @@ import type { PlatformAdapters } from '@platform/adapters';
 import type { FileSystem } from '@platform/fileSystem';
 import type { PreferenceStore } from '@platform/preferenceStore';
 import type { SqlConnection } from '@platform/sqlConnection';
+import type { ZipArchive } from '@platform/zipArchive';
 
 import { portableCrypto } from '../adapters/crypto';
-import type { NodePreferenceStore } from '../adapters/node/preferenceStore';
 import type { SimulatedDevice } from '../adapters/simulatedDevice';
 import { getProfileFilesUrl } from '../addresses';
 import { documentPicker } from './documentPicker';
 import { createHttpTransport } from './httpTransport';
 import { IframeWebView } from './IframeWebView';
+import { PreviewPdfView } from './PreviewPdfView';
 import { connectToServer, createRemoteObject, type ServerConnection } from './serverConnection';
 import { createSharingAdapters } from './sharing';
 
@@ -30,10 +31,11 @@ function createFileSystem(server: ServerConnection, profileName: string): FileSy
 
 /** The interface is synchronous, so the values are read once and written through. */
 async function createPreferenceStore(server: ServerConnection): Promise<PreferenceStore> {
-  const remote = createRemoteObject<NodePreferenceStore>(server, 'preferenceStore');
+  const remote = createRemoteObject<PreferenceStore>(server, 'preferenceStore');
   let values = await remote.getAllValues();
   return {
     getValue: key => values[key],
+    getAllValues: () => values,
     clearValues() {
       values = {};
       remote.clearValues();
@@ -45,29 +47,48 @@ async function createPreferenceStore(server: ServerConnection): Promise<Preferen
   };
 }
 
+/** RPC cannot pass the progress callback. */
+function createZipArchive(server: ServerConnection): ZipArchive {
+  const remote = createRemoteObject<ZipArchive>(server, 'zipArchive');
+  return createRemoteObject<ZipArchive>(server, 'zipArchive', {
+    createArchive: (archivePath, filePaths, { isCompressed }) =>
+      remote.createArchive(archivePath, filePaths, { isCompressed }),
+  });
+}
+
 export async function createPreviewAdapters(
   profileName: string,
   device: SimulatedDevice,
 ): Promise<PlatformAdapters> {
   const server = connectToServer(profileName);
   const fileSystem = createFileSystem(server, profileName);
+  const sharingAdapters = createSharingAdapters(fileSystem, device);
   return {
     ...device.adapters,
-    ...createSharingAdapters(fileSystem, device),
+    ...sharingAdapters,
     bundledAssets: createRemoteObject(server, 'bundledAssets'),
     crypto: portableCrypto,
-    documentPicker,
+    documentPicker: {
+      ...documentPicker,
+      // The browser's download directory stands for the picked one.
+      pickOutputDirectory: async () => ({
+        saveFile: path => sharingAdapters.shareSheet.shareFile(path, 'application/octet-stream'),
+      }),
+    },
     fileSystem,
+    httpListener: createRemoteObject(server, 'httpListener'),
     httpTransport: createHttpTransport(server),
     imagePicker: { pickImage: async () => (await documentPicker.pickFiles()).at(0)?.uri ?? null },
     imageResizer: createRemoteObject(server, 'imageResizer'),
+    peerDiscovery: createRemoteObject(server, 'peerDiscovery'),
     preferenceStore: await createPreferenceStore(server),
     secretStore: createRemoteObject(server, 'secretStore'),
     sqlDriver: {
       openConnection: async path =>
         createRemoteObject<SqlConnection>(server, await server.openSqlConnection(path)),
     },
-    zipArchive: createRemoteObject(server, 'zipArchive'),
+    zipArchive: createZipArchive(server),
+    NativePdfView: PreviewPdfView,
     WebView: IframeWebView,
   };
 }

@@ -6,8 +6,10 @@ import { savePosition } from '@services/reading/savePosition';
 import { TEMPORARY_DIRECTORY } from '@services/storage/paths';
 
 import { importFormatSamples } from './importFormatSamples';
+import { importSamplePdf } from './importSamplePdf';
 import { buildSampleBooks } from './sampleBooks';
 import { seedAnnotations } from './seedAnnotations';
+import { seedLanguagePack } from './seedLanguagePack';
 import { seedReadingHistory } from './seedReadingHistory';
 import { seedShelves } from './seedShelves';
 
@@ -45,9 +47,11 @@ async function seedReadingPositions({ database, publications }: Services): Promi
 
 export async function seedSampleProfile(services: Services): Promise<void> {
   await importFormatSamples(services);
+  await importSamplePdf(services);
   await importSampleBooks(services);
   await seedReadingPositions(services);
   await seedShelves(services);
+  await seedLanguagePack(services);
   await seedAnnotations(services);
   await seedReadingHistory(services);
 }

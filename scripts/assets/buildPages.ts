@@ -1,22 +1,14 @@
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 
 import { build } from 'esbuild';
-import { zipSync, type Zippable } from 'fflate';
+import type { Zippable } from 'fflate';
 
-import { GENERATED_DIRECTORY, PROJECT_DIRECTORY } from '../projectPaths';
+import { PROJECT_DIRECTORY } from '../projectPaths';
+import { writeArchive } from './writeArchive';
 
 const PAGES_DIRECTORY = join(PROJECT_DIRECTORY, 'webview');
-const MINIMUM_ENGINES = ['chrome110', 'safari17.2'];
-/** A constant timestamp keeps the archive's content hash the same for the same sources. */
-const ENTRY_TIMESTAMP = '2020-01-01T12:00:00';
+export const MINIMUM_ENGINES = ['chrome110', 'safari17.2'];
 
 function listPageNames(): string[] {
   return readdirSync(PAGES_DIRECTORY).filter(name =>
@@ -53,9 +45,5 @@ export async function buildPages(): Promise<void> {
     entries[`${name}/index.html`] = readFileSync(join(PAGES_DIRECTORY, name, 'index.html'));
   }
 
-  const archivePath = join(GENERATED_DIRECTORY, 'pages.zip');
-  const partialPath = `${archivePath}.${process.pid}.partial`;
-  mkdirSync(GENERATED_DIRECTORY, { recursive: true });
-  writeFileSync(partialPath, zipSync(entries, { mtime: ENTRY_TIMESTAMP }));
-  renameSync(partialPath, archivePath);
+  writeArchive('pages.zip', entries);
 }

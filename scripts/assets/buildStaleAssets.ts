@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 import { GENERATED_DIRECTORY, PROJECT_DIRECTORY } from '../projectPaths';
 import { buildPages } from './buildPages';
+import { buildPdfEngine } from './buildPdfEngine';
+import { buildDictionary } from './dictionary/buildDictionary';
 
 interface GeneratedAsset {
   fileName: string;
@@ -13,9 +15,19 @@ interface GeneratedAsset {
 
 const GENERATED_ASSETS: GeneratedAsset[] = [
   {
+    fileName: 'dictionary.zip',
+    inputPaths: ['scripts/assets/dictionary', 'src/database/dictionary/schema.ts'],
+    buildAsset: buildDictionary,
+  },
+  {
     fileName: 'pages.zip',
     inputPaths: ['webview', 'src/formats', 'src/platform', 'scripts/assets', 'package-lock.json'],
     buildAsset: buildPages,
+  },
+  {
+    fileName: 'pdfjs.zip',
+    inputPaths: ['scripts/assets/buildPdfEngine.ts', 'node_modules/pdfjs-dist/package.json'],
+    buildAsset: buildPdfEngine,
   },
 ];
 

@@ -18,6 +18,7 @@ const EXPECTED_PERMISSIONS = [
 ];
 const EXPECTED_MIME_TYPES = [
   'application/epub+zip',
+  'application/pdf',
   'application/octet-stream',
   'application/vnd.amazon.mobi8-ebook',
   'application/vnd.comicbook+zip',
@@ -44,6 +45,7 @@ function assertPrivacy(manifest: AndroidManifest): void {
     Manifest.getMainApplicationMetaDataValue(manifest, `android.webkit.WebView.${name}`);
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.equal(application.$['android:dataExtractionRules'], '@xml/data_extraction_rules');
+  assert.equal(application.$['android:usesCleartextTraffic'], 'true');
   assert.equal(getWebViewSetting('EnableSafeBrowsing'), 'false');
   assert.equal(getWebViewSetting('MetricsOptOut'), 'true');
 }

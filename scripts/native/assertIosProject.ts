@@ -11,6 +11,7 @@ const EXPECTED_USAGE_DESCRIPTION_KEYS = [
 ];
 const SYSTEM_DOCUMENT_TYPES = [
   'org.idpf.epub-container',
+  'com.adobe.pdf',
   'public.plain-text',
   'public.zip-archive',
 ];
@@ -44,6 +45,12 @@ export function assertIosProject(directory: string): void {
   const project = readFileSync(join(directory, 'Deckle.xcodeproj/project.pbxproj'), 'utf8');
   assertPermissions(infoPlist);
   assertDocumentTypes(infoPlist);
+  assert.deepEqual(
+    { ...Object(infoPlist.NSAppTransportSecurity) },
+    { NSAllowsArbitraryLoads: true },
+  );
+  assert.deepEqual(infoPlist.NSBonjourServices, ['_deckle._tcp']);
+  assert.match(String(infoPlist.NSLocalNetworkUsageDescription), /^Deckle /);
   assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
   assert.match(project, /expo-sharing-extension\.appex/);
   assert.match(project, /IPHONEOS_DEPLOYMENT_TARGET = "?17\.2/);

@@ -1,12 +1,13 @@
 import { getFileExtension } from './resourcePath';
 
-export type BookFormat = 'epub' | 'mobi' | 'azw3' | 'fb2' | 'txt' | 'md' | 'cbz' | 'cbr';
+export type BookFormat = 'epub' | 'pdf' | 'mobi' | 'azw3' | 'fb2' | 'txt' | 'md' | 'cbz' | 'cbr';
 
 /** Formats of one kind share a viewer and its tools. */
-export type BookKind = 'text' | 'comic';
+export type BookKind = 'text' | 'pdf' | 'comic';
 
 const FORMATS: Record<BookFormat, { kind: BookKind; extensions: string[] }> = {
   epub: { kind: 'text', extensions: ['epub'] },
+  pdf: { kind: 'pdf', extensions: ['pdf'] },
   mobi: { kind: 'text', extensions: ['mobi', 'azw', 'prc', 'pdb'] },
   azw3: { kind: 'text', extensions: ['azw3'] },
   fb2: { kind: 'text', extensions: ['fb2', 'fbz'] },

@@ -12,6 +12,8 @@ export interface BookMetadata {
   series: string | null;
   seriesIndex: number | null;
   subjects: string[];
+  /** Set by a format whose `language` is often missing or wrong, for detecting it. */
+  sampleText?: string;
 }
 
 export interface LinkTarget {
@@ -41,6 +43,8 @@ export interface BookStructure {
   isPageBased?: boolean;
   /** True if extracting a resource means unpacking all that precede it. */
   isSolidArchive?: boolean;
+  /** True for a PDF in which no page has text. */
+  isScan?: boolean;
 }
 
 /** What each format implements. Import calls only `readMetadata` and `extractCover`. */
@@ -58,6 +62,7 @@ export interface BookFile {
   filePath: string;
   /** The only directory to which a parser writes. */
   resourceDirectory: string;
+  password?: string | null;
 }
 
 export interface ParserDependencies extends Pick<

@@ -13,6 +13,7 @@ import { getFileExtension, isHiddenPath } from './resourcePath';
 import { hasSignature, ZIP_SIGNATURE } from './signature';
 
 const HEADER_SIZE_BYTES = 2048;
+const PDF_SIGNATURE = '%PDF-';
 const RAR_SIGNATURE = 'Rar!\x1a\x07';
 const ENCRYPTED_KFX_SIGNATURE = '\xeaDRMION\xee';
 const FB2_ROOT_PATTERN = /^\s*(<[?!][^>]*>\s*)*<(\w+:)?FictionBook/;
@@ -46,6 +47,9 @@ async function findFormat(
   const namedFormat = getFormatForFileName(fileName);
   if (hasSignature(header, ZIP_SIGNATURE)) {
     return detectZipFormat(await zipArchive.listEntries(filePath), namedFormat);
+  }
+  if (hasSignature(header, PDF_SIGNATURE)) {
+    return 'pdf';
   }
   if (hasSignature(header, RAR_SIGNATURE)) {
     return 'cbr';

@@ -5,12 +5,18 @@ const MEBIBYTE = 1024 * 1024;
 
 const MAX_FILE_SIZE_BYTES = 2048 * MEBIBYTE;
 const MAX_KINDLE_SIZE_BYTES = 500 * MEBIBYTE;
+const MAX_PDFJS_VIEWER_SIZE_BYTES = 100 * MEBIBYTE;
 export const MAX_DOCUMENT_SIZE_BYTES = 100 * MEBIBYTE;
 export const MAX_ARCHIVE_ENTRY_COUNT = 50_000;
 export const MAX_NESTING_DEPTH = 512;
 
 export function getMaxExpandedSizeBytes(archiveSizeBytes: number): number {
   return 20 * archiveSizeBytes + 200 * MEBIBYTE;
+}
+
+/** A large PDF is shown by the system's renderer, and its text is extracted only on demand. */
+export function isLargePdf(book: { format: BookFormat; sizeBytes: number }): boolean {
+  return book.format === 'pdf' && book.sizeBytes > MAX_PDFJS_VIEWER_SIZE_BYTES;
 }
 
 export function assertWithinLimit(code: BookOpenErrorCode, value: number, limit: number): void {

@@ -26,6 +26,7 @@ export interface Publication {
   /** Lengths and offsets are estimates for the sections that have not been converted yet. */
   getIndex(): PublicationIndex;
   loadSection(sectionIndex: number): Promise<Section>;
+  isSectionConverted(sectionIndex: number): boolean;
   /** Extracts the entries of `resourcePaths` that are not in the resource directory yet. */
   prepareResources(resourcePaths: string[]): Promise<void>;
   /** Converts the remaining sections in short batches, after which the index is exact. */

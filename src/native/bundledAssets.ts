@@ -2,10 +2,14 @@ import { Asset } from 'expo-asset';
 
 import type { BundledAssetName, BundledAssets } from '@platform/bundledAssets';
 
+import dictionaryAssetId from '../../generated/dictionary.zip';
 import pagesAssetId from '../../generated/pages.zip';
+import pdfjsAssetId from '../../generated/pdfjs.zip';
 
 const ASSET_IDS: Record<BundledAssetName, number> = {
+  dictionary: dictionaryAssetId,
   pages: pagesAssetId,
+  pdfjs: pdfjsAssetId,
 };
 
 export const bundledAssets: BundledAssets = {

@@ -8,7 +8,10 @@ import { fileSystem } from './fileSystem';
 import { imagePicker } from './imagePicker';
 import { imageResizer } from './imageResizer';
 import { incomingFiles } from './incomingFiles';
+import { localModel } from './localModel';
+import { httpListener, peerDiscovery } from './localNetwork';
 import { mediaSession } from './mediaSession';
+import { NativePdfView } from './NativePdfView';
 import { NativeWebView } from './NativeWebView';
 import { httpTransport, networkState } from './network';
 import { preferenceStore } from './preferenceStore';
@@ -30,12 +33,15 @@ export const nativeAdapters: PlatformAdapters = {
   documentPicker,
   fileSystem,
   haptics,
+  httpListener,
   httpTransport,
   imagePicker,
   imageResizer,
   incomingFiles,
+  localModel,
   mediaSession,
   networkState,
+  peerDiscovery,
   preferenceStore,
   screenPrivacy,
   secretStore,
@@ -45,5 +51,6 @@ export const nativeAdapters: PlatformAdapters = {
   urlOpener,
   viewCapture,
   zipArchive,
+  NativePdfView,
   WebView: NativeWebView,
 };

@@ -8,6 +8,9 @@ import type { FileSystem } from './fileSystem';
 import type { ImagePicker } from './imagePicker';
 import type { ImageResizer } from './imageResizer';
 import type { IncomingFiles } from './incomingFiles';
+import type { LocalModel } from './localModel';
+import type { HttpListener, PeerDiscovery } from './localNetwork';
+import type { NativePdfViewProps } from './nativePdfView';
 import type { HttpTransport, NetworkState } from './network';
 import type { PreferenceStore } from './preferenceStore';
 import type { Biometrics, ScreenPrivacy, SecretStore } from './security';
@@ -30,12 +33,15 @@ export interface PlatformAdapters {
   documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   haptics: Haptics;
+  httpListener: HttpListener;
   httpTransport: HttpTransport;
   imagePicker: ImagePicker;
   imageResizer: ImageResizer;
   incomingFiles: IncomingFiles;
+  localModel: LocalModel;
   mediaSession: MediaSession;
   networkState: NetworkState;
+  peerDiscovery: PeerDiscovery;
   preferenceStore: PreferenceStore;
   screenPrivacy: ScreenPrivacy;
   secretStore: SecretStore;
@@ -45,5 +51,6 @@ export interface PlatformAdapters {
   urlOpener: UrlOpener;
   viewCapture: ViewCapture;
   zipArchive: ZipArchive;
+  NativePdfView: ComponentType<NativePdfViewProps>;
   WebView: ComponentType<WebViewProps>;
 }

@@ -1,5 +1,5 @@
 /** A zip archive that the build generates and the app bundle includes. */
-export type BundledAssetName = 'pages';
+export type BundledAssetName = 'dictionary' | 'pages' | 'pdfjs';
 
 export interface BundledAsset {
   uri: string;

@@ -4,9 +4,15 @@ import migrations from '@database/migrations/bundle.json';
 import { logRequest } from '@database/queries/networkLog';
 import type { PlatformAdapters } from '@platform/adapters';
 
+import { createAssistantModels, type AssistantModels } from './assistant/assistantModels';
+import { finishPendingRestore } from './backup/finishPendingRestore';
+import { restoreInterruptedConversions } from './conversion/conversionJobs';
 import { createDataChanges, type DataChanges } from './dataChanges';
+import { createDictionary, type Dictionary } from './dictionary/dictionary';
+import { createHardcover, type Hardcover } from './hardcover/hardcover';
 import { createImporter, type Importer } from './import/importer';
 import { createAppLock, type AppLock } from './lock/appLock';
+import { createNearby, type Nearby } from './nearby/nearby';
 import { createPassageIndex, type PassageIndex } from './passageSearch/passageIndex';
 import type { Preferences } from './preferences/preferences';
 import { applyNetworkBlock } from './privacy/applyNetworkBlock';
@@ -19,7 +25,11 @@ import { createAssetInstaller, type AssetInstaller } from './storage/assetInstal
 import { cleanUpStorage } from './storage/cleanUpStorage';
 import { DATABASE_PATH } from './storage/paths';
 import { createSecrets, type Secrets } from './storage/secrets';
+import { startAutomaticSync } from './sync/startAutomaticSync';
+import { createSync, type Sync } from './sync/sync';
 import { createTaskQueue, type TaskQueue } from './tasks/taskQueue';
+import { createTranslator, type Translator } from './translation/translator';
+import { createPdfEngineFunctions } from './workerPage/pdfEngineFunctions';
 import { createWorkerPage, type WorkerPage } from './workerPage/workerPage';
 
 /** What is available before the database has opened. */
@@ -31,16 +41,22 @@ export interface Environment extends PlatformAdapters {
 export interface Services extends Environment {
   appLock: AppLock;
   assetInstaller: AssetInstaller;
+  assistantModels: AssistantModels;
   database: Database;
   dataChanges: DataChanges;
+  hardcover: Hardcover;
+  dictionary: Dictionary;
   httpClient: HttpClient;
   importer: Importer;
+  nearby: Nearby;
   passageIndex: PassageIndex;
   publications: Publications;
   readAloud: ReadAloud;
   secrets: Secrets;
   sessionTracker: SessionTracker;
+  sync: Sync;
   taskQueue: TaskQueue;
+  translator: Translator;
   workerPage: WorkerPage;
 }
 
@@ -59,17 +75,20 @@ async function openLibraryDatabase(environment: Environment): Promise<Database> 
 export async function createServices(environment: Environment): Promise<Services> {
   const secrets = createSecrets(environment.secretStore);
   await finishPendingWipe(environment, secrets);
+  await finishPendingRestore(environment);
   await deleteOrphanedSecrets(environment, secrets);
 
+  const assetInstaller = createAssetInstaller(environment);
+  const pdfEngineFunctions = createPdfEngineFunctions({ ...environment, assetInstaller });
   const core = {
     ...environment,
     secrets,
     appLock: await createAppLock({ ...environment, secrets }),
-    assetInstaller: createAssetInstaller(environment),
+    assetInstaller,
     database: await openLibraryDatabase(environment),
     dataChanges: createDataChanges(),
     taskQueue: createTaskQueue(),
-    workerPage: createWorkerPage(environment.fileSystem),
+    workerPage: createWorkerPage(environment.fileSystem, pdfEngineFunctions),
   };
   const library = {
     ...core,
@@ -81,9 +100,19 @@ export async function createServices(environment: Environment): Promise<Services
     publications: createPublications(core),
     sessionTracker: createSessionTracker(core),
   };
-  return {
+  await restoreInterruptedConversions(library);
+  const passageIndex = createPassageIndex(library);
+  const services = {
     ...library,
-    passageIndex: createPassageIndex(library),
+    hardcover: await createHardcover(library),
+    assistantModels: createAssistantModels(library),
+    dictionary: createDictionary(library),
+    nearby: createNearby(library),
+    passageIndex,
+    translator: createTranslator(library.fileSystem),
     readAloud: createReadAloud(library),
+    sync: await createSync({ ...library, passageIndex }),
   };
+  startAutomaticSync(services);
+  return services;
 }

@@ -17,6 +17,18 @@ export const bookErrors = {
     title: 'This file is password-protected',
     detail: 'Save a copy without the password and import that.',
   },
+  'password-required': {
+    title: 'This PDF needs its password',
+    detail: 'Open it and enter the password first.',
+  },
+  'no-text': {
+    title: 'No text to convert',
+    detail: 'This PDF is a scan: its pages are pictures.',
+  },
+  interrupted: {
+    title: 'Deckle was closed before this finished',
+    detail: 'Retry to carry on.',
+  },
   'unknown-encoding': {
     title: "Can't read this text",
     detail: "Deckle doesn't recognise its encoding. Save it as UTF-8 and try again.",

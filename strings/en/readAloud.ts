@@ -26,10 +26,12 @@ export const readAloud = {
   },
   refusal: {
     imageBook: 'Read-aloud unavailable for image books',
+    scan: 'This PDF is a scan, so it has no text to read.',
     noText: 'There is no text to read from here on.',
     noEngine:
       "This phone has no offline voice. Add one under Text-to-speech in your phone's settings.",
   },
+  extractionProgress: 'Ready for screen off up to page %{number} of %{total}',
   restartApp: 'Restart Deckle',
   problem: {
     noVoice: {
@@ -43,6 +45,10 @@ export const readAloud = {
     engineSilent: {
       title: "The speech engine isn't responding",
       detail: 'Restarting Deckle reconnects it. Your place is saved.',
+    },
+    textNotExtracted: {
+      title: 'Open Deckle to prepare the next page',
+      detail: "A PDF's pages are prepared only while Deckle is on screen. Press Play to carry on.",
     },
     sectionFailed: {
       title: "The next part can't be read",

@@ -15,6 +15,13 @@ export const reader = {
   nextPage: 'Next page',
   pageNumber: 'Page %{number}',
   pageOfTotal: 'Page %{number} of %{total}',
+  goToPage: {
+    title: 'Go to page',
+    field: 'Page number',
+    hint: 'You are on page %{number} of %{total}.',
+    invalid: 'Enter a number from 1 to %{total}.',
+    submit: 'Go',
+  },
   pageFraction: '%{number} / %{total}',
   numberedChapter: 'Chapter %{number}',
   timeLeftInChapter: '%{duration} left in chapter',

@@ -9,8 +9,13 @@ export const tasks = {
   cancel: 'Cancel %{subject}',
   retry: 'Retry %{subject}',
   kinds: {
+    languagePack: 'Language pack',
     import: 'Import',
+    convert: 'Convert to EPUB',
     delete: 'Delete',
+    backup: 'Backup',
+    upload: 'Upload to your server',
+    bookDownload: 'Download from your server',
     index: 'Index for search',
   },
   statuses: {

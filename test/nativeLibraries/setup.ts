@@ -6,6 +6,7 @@ jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./imageManipulator'));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET' },
   addNetworkStateListener: () => ({ remove() {} }),
 }));
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
@@ -23,8 +24,12 @@ jest.mock('expo-speech', () => jest.requireActual('./audio').speech);
 jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('@pchmn/expo-material3-theme', () => ({ isDynamicThemeSupported: false }));
 jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn() } }));
+jest.mock('llama.rn', () => ({ initLlama: jest.fn() }));
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('react-native-tcp-socket', () => ({ createServer: jest.fn() }));
+jest.mock('react-native-zeroconf', () => jest.fn(() => ({ on: jest.fn() })));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-zip-archive', () => jest.requireActual('./zipArchive'));
@@ -46,3 +51,11 @@ const nodeBuffer = globalThis.Buffer;
 globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = nodeBuffer;
+
+// The five-minute cache timers of react-query would keep Jest's process alive.
+jest.requireActual('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});

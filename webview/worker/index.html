@@ -5,7 +5,7 @@
     <!-- UnRAR's Emscripten binding needs unsafe-eval. No book markup is loaded in this page. -->
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'none'; script-src 'self' file: 'unsafe-eval'; img-src blob: data:; style-src 'unsafe-inline'"
+      content="default-src 'none'; script-src 'self' file: 'unsafe-eval'; worker-src blob:; font-src data:; img-src blob: data:; style-src 'unsafe-inline'"
     />
     <title>Worker</title>
   </head>

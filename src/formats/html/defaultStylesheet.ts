@@ -1,5 +1,5 @@
 /** The typography of the formats that have no styles of their own: TXT, Markdown and FB2. */
-const DEFAULT_CSS = `
+export const DEFAULT_CSS = `
 p { margin: 0 0 0.75em; }
 h1, h2, h3, h4, h5, h6 { margin: 1.4em 0 0.7em; font-family: inherit; font-weight: 600; }
 h1 { font-size: 1.5em; }

@@ -1,4 +1,5 @@
 import type { ZipEntry } from '../zipArchive';
+import type { PdfEngineFunctions, PdfFunctions } from './pdfFunctions';
 
 export const MAX_CHUNK_SIZE_BYTES = 1024 * 1024;
 
@@ -22,7 +23,7 @@ export interface RarFunctions {
 }
 
 /** Functions of the hidden page, for work that needs a browser engine. */
-export interface WorkerPageFunctions extends RarFunctions {
+export interface WorkerPageFunctions extends PdfFunctions, RarFunctions {
   /** Renders the job's input file, an SVG image, and returns a base64 JPEG. */
   rasterizeSvg(widthPx: number): Promise<string>;
 }
@@ -34,10 +35,9 @@ export interface InputFileFunctions {
   readInputChunk(offset: number, length: number): Promise<string>;
 }
 
-export interface WorkerJobRunner {
+export interface WorkerHostFunctions extends InputFileFunctions, PdfEngineFunctions {}
+
+export interface WorkerJobRunner<PageFunctions = WorkerPageFunctions> {
   /** Runs one job at a time. While it runs, the page can read `inputPath` and no other file. */
-  runJob<Result>(
-    inputPath: string,
-    job: (page: WorkerPageFunctions) => Promise<Result>,
-  ): Promise<Result>;
+  runJob<Result>(inputPath: string, job: (page: PageFunctions) => Promise<Result>): Promise<Result>;
 }

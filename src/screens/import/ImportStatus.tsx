@@ -2,8 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { BookPasswordDialog } from '@components/BookPasswordDialog';
 import { showSnackbar } from '@components/SnackbarHost';
 import { useServices } from '@hooks/useServices';
+import { cancelLockedImport, isLockedImport, unlockImport } from '@services/import/lockedImports';
 import { isTaskActive } from '@services/tasks/taskQueue';
 import { getMessage } from '@strings/messages';
 
@@ -20,6 +22,7 @@ export function ImportStatus(): ReactElement | null {
     tasks.find(candidate => candidate.kind === 'import' && isTaskActive(candidate)),
   );
   const hasResults = isFocused && !task && results.length > 0;
+  const lockedImport = results.find(isLockedImport);
   const needsDialog =
     results.length === 1
       ? results[0].status === 'failed'
@@ -45,6 +48,16 @@ export function ImportStatus(): ReactElement | null {
 
   if (task) {
     return <ImportProgressCard task={task} />;
+  }
+  if (hasResults && lockedImport) {
+    return (
+      <BookPasswordDialog
+        key={lockedImport.file.uri}
+        fileName={lockedImport.fileName}
+        onSubmit={password => unlockImport(lockedImport, password, importer)}
+        onDismiss={() => cancelLockedImport(lockedImport, importer)}
+      />
+    );
   }
   if (hasResults && needsDialog) {
     return (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { BookErrorState } from '@components/BookErrorState';
-import { Screen } from '@components/Screen';
-import { ScreenHeader } from '@components/ScreenHeader';
 import type { StoredLocator } from '@formats/locator';
 import type { RootScreenProps } from '@navigators/routes';
 
+import { DownloadGate } from './components/DownloadGate';
+import { OpenFailure } from './components/OpenFailure';
 import { PageSkeleton } from './components/PageSkeleton';
 import { ReaderContent } from './components/ReaderContent';
 import { ReaderThemeProvider } from './components/ReaderThemeProvider';
@@ -31,10 +30,13 @@ function Reader({ bookId, passage }: { bookId: string; passage?: StoredLocator }
   }
   if (controllerQuery.isError) {
     return (
-      <Screen>
-        <ScreenHeader title="" />
-        <BookErrorState error={controllerQuery.error} onRetry={controllerQuery.refetch} />
-      </Screen>
+      <DownloadGate bookId={bookId} onDownloaded={controllerQuery.refetch}>
+        <OpenFailure
+          bookId={bookId}
+          error={controllerQuery.error}
+          onRetry={controllerQuery.refetch}
+        />
+      </DownloadGate>
     );
   }
   return (

@@ -3,6 +3,7 @@ import { compact } from 'lodash-es';
 import type { Database } from '@database/database';
 import { findBook, insertBook, type NewBook } from '@database/queries/books';
 import { addJournalPaths, removeJournalPaths } from '@database/queries/fileJournal';
+import { removeMissingPaths } from '@database/queries/syncState';
 import { getFormatForFileName } from '@formats/bookFormat';
 import { getBookOpenErrorCode, type BookOpenErrorCode } from '@formats/bookOpenError';
 import type { BookParser, ParserDependencies } from '@formats/bookParser';
@@ -12,22 +13,36 @@ import { openBookParser } from '@formats/openBookParser';
 import type { ExternalFile } from '@platform/documentPicker';
 
 import { getBookIdForHash } from './bookId';
+import { chooseLanguage } from './chooseLanguage';
 import { writeCoverThumbnail, type ThumbnailDependencies } from './coverThumbnail';
 import { createBookKeys } from '../library/bookKeys';
 import { tagImportedBook } from '../library/labels';
+import { getBookPassword, setBookPassword } from '../storage/bookPasswords';
 import { deleteJournaledFiles } from '../storage/fileJournal';
 import { hashFile } from '../storage/hashing';
 import { getBookFilePath, getCoverPath } from '../storage/paths';
+import type { Secrets } from '../storage/secrets';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 import { throwIfAborted } from '../tasks/cancellation';
 
+export interface ImportSource extends ExternalFile {
+  password?: string;
+}
+
 export type ImportResult =
   | { status: 'imported' | 'duplicate'; fileName: string; bookId: string; title: string }
-  | { status: 'failed'; fileName: string; errorCode: BookOpenErrorCode; error: unknown }
+  | {
+      status: 'failed';
+      fileName: string;
+      file: ExternalFile;
+      errorCode: BookOpenErrorCode;
+      error: unknown;
+    }
   | { status: 'cancelled'; fileName: string };
 
 export interface ImportDependencies extends ParserDependencies, ThumbnailDependencies {
   database: Database;
+  secrets: Secrets;
 }
 
 interface StagingPaths {
@@ -38,7 +53,7 @@ interface StagingPaths {
 
 /** Adds one file to the library. It never rejects, and a failure leaves no file and no row. */
 export async function importFile(
-  file: ExternalFile,
+  file: ImportSource,
   dependencies: ImportDependencies,
   signal?: AbortSignal,
 ): Promise<ImportResult> {
@@ -55,12 +70,18 @@ export async function importFile(
   } catch (error) {
     return signal?.aborted
       ? { status: 'cancelled', fileName: file.name }
-      : { status: 'failed', fileName: file.name, errorCode: getBookOpenErrorCode(error), error };
+      : {
+          status: 'failed',
+          fileName: file.name,
+          file,
+          errorCode: getBookOpenErrorCode(error),
+          error,
+        };
   }
 }
 
 async function importThroughStaging(
-  file: ExternalFile,
+  file: ImportSource,
   staging: StagingPaths,
   dependencies: ImportDependencies,
   signal: AbortSignal | undefined,
@@ -83,10 +104,14 @@ async function importThroughStaging(
     if (!(await fileSystem.hasEntry(existingBook.filePath))) {
       await fileSystem.moveEntry(staging.filePath, existingBook.filePath);
     }
+    await removeMissingPaths(database, [existingBook.filePath]);
     return { status: 'duplicate', fileName: file.name, bookId, title: existingBook.title };
   }
 
-  const parser = await openBookParser(format, staging, dependencies);
+  // After a database recovery, the password is still in secure storage.
+  const password =
+    file.password ?? (await getBookPassword({ format, sha256 }, dependencies.secrets));
+  const parser = await openBookParser(format, { ...staging, password }, dependencies);
   const metadata = await parser.readMetadata();
   const hasCover = await stageThumbnail(parser, staging.thumbnailPath, dependencies);
   throwIfAborted(signal);
@@ -99,7 +124,7 @@ async function importThroughStaging(
     title: metadata.title ?? file.name.replace(/(?<=.)(\.fb2)?\.[^.]+$/i, ''),
     author: metadata.authors.join(', '),
     isbn: metadata.isbn,
-    language: metadata.language,
+    language: chooseLanguage(metadata),
     series: metadata.series,
     seriesIndex: metadata.seriesIndex,
     description: metadata.description,
@@ -107,6 +132,9 @@ async function importThroughStaging(
     coverPath: hasCover ? getCoverPath(sha256) : null,
     addedAt: Date.now(),
   };
+  if (password !== null) {
+    await setBookPassword(book, password, dependencies.secrets);
+  }
   await commitBook(book, metadata.subjects, staging, dependencies);
   return { status: 'imported', fileName: file.name, bookId, title: book.title };
 }
@@ -155,6 +183,7 @@ async function commitBook(
       await insertBook(transaction, { ...book, ...createBookKeys(book) });
       await tagImportedBook(transaction, book.id, subjects, dependencies.crypto);
       await removeJournalPaths(transaction, [book.filePath, ...pendingPaths]);
+      await removeMissingPaths(transaction, [book.filePath, ...pendingPaths]);
     });
   } catch (error) {
     await deleteJournaledFiles(pendingPaths, dependencies);

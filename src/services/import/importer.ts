@@ -4,7 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ExternalFile } from '@platform/documentPicker';
 
 import type { DataChanges } from '../dataChanges';
-import { importFile, type ImportDependencies, type ImportResult } from './importFile';
+import {
+  importFile,
+  type ImportDependencies,
+  type ImportResult,
+  type ImportSource,
+} from './importFile';
 import { throwIfAborted } from '../tasks/cancellation';
 import type { TaskQueue } from '../tasks/taskQueue';
 
@@ -14,7 +19,7 @@ export interface Importer {
   /** Imports `files` as one task, and adds a result for each to `resultStore`. */
   importFiles(files: ExternalFile[]): Promise<ImportResult[]>;
   /** Imports one file as a step of another task. */
-  importSingleFile(file: ExternalFile, signal?: AbortSignal): Promise<ImportResult>;
+  importSingleFile(file: ImportSource, signal?: AbortSignal): Promise<ImportResult>;
 }
 
 interface ImporterDependencies extends ImportDependencies {
@@ -28,9 +33,10 @@ export function createImporter(dependencies: ImporterDependencies): Importer {
   // Two concurrent imports of one file would both pass the duplicate check.
   const mutex = new Mutex();
 
-  async function importSingleFile(file: ExternalFile, signal?: AbortSignal): Promise<ImportResult> {
+  async function importSingleFile(file: ImportSource, signal?: AbortSignal): Promise<ImportResult> {
     const result = await mutex.runExclusive(() => importFile(file, dependencies, signal));
-    if (result.status === 'imported') {
+    // A duplicate can supply the file of a book that was not on this device.
+    if (result.status === 'imported' || result.status === 'duplicate') {
       dataChanges.notifyChange('books');
     }
     return result;

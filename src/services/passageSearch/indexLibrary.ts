@@ -4,7 +4,9 @@ import type { Database } from '@database/database';
 import { listIndexedBookIds } from '@database/passageIndex/queries';
 import { listBookIds } from '@database/queries/bookListing';
 import { findBook, type Book } from '@database/queries/books';
+import { listRemoteBookIds } from '@database/queries/syncState';
 import { BOOK_FORMATS, getBookKind } from '@formats/bookFormat';
+import { isLargePdf } from '@formats/limits';
 import { getMessage } from '@strings/messages';
 
 import type { PassageIndex } from './passageIndex';
@@ -32,7 +34,7 @@ async function listUnindexedBookIds({
   for (const staleId of difference(indexedIds, bookIds)) {
     await passageIndex.removeBook(staleId);
   }
-  return difference(bookIds, indexedIds);
+  return difference(bookIds, indexedIds, await listRemoteBookIds(database));
 }
 
 export async function countUnindexedBooks(dependencies: IndexingDependencies): Promise<number> {
@@ -41,7 +43,7 @@ export async function countUnindexedBooks(dependencies: IndexingDependencies): P
 
 /** A failure is not reported here: the search results count the book as not indexed. */
 export function indexInBackground(book: Book, passageIndex: PassageIndex): void {
-  if (INDEXED_FORMATS.includes(book.format)) {
+  if (INDEXED_FORMATS.includes(book.format) && !isLargePdf(book)) {
     passageIndex.indexBook(book).catch(noop);
   }
 }

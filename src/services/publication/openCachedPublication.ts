@@ -9,8 +9,10 @@ import type { Section } from '@formats/section';
 
 import { buildIndex, createOutline, recordSection, type Outline } from './outline';
 import { createSectionCache } from './sectionCache';
+import { getBookPassword } from '../storage/bookPasswords';
 import { readCacheFile, writeCacheFile } from '../storage/cacheFile';
 import { getBookCacheDirectory, getExtractionDirectory } from '../storage/paths';
+import type { Secrets } from '../storage/secrets';
 import { createCheckpoint } from '../tasks/cancellation';
 import { memoizeAsync } from '../tasks/memoizeAsync';
 
@@ -21,12 +23,16 @@ export interface CachedPublication extends Publication {
   closePublication(): Promise<void>;
 }
 
+export interface PublicationDependencies extends ParserDependencies {
+  secrets: Secrets;
+}
+
 const IN_MEMORY_SECTION_COUNT = 8;
 
 /** Opens a book through its cache. The book file is parsed only for what the cache lacks. */
 export async function openCachedPublication(
   { sha256, format, filePath }: BookReference,
-  dependencies: ParserDependencies,
+  dependencies: PublicationDependencies,
 ): Promise<CachedPublication> {
   const { fileSystem } = dependencies;
   const directory = getBookCacheDirectory(sha256);
@@ -49,13 +55,18 @@ export async function openCachedPublication(
     });
   }
 
+  async function openParser(): Promise<BookParser> {
+    const password = await getBookPassword({ format, sha256 }, dependencies.secrets);
+    return openBookParser(format, { filePath, resourceDirectory, password }, dependencies);
+  }
+
   function runWithParser<Result>(task: (parser: BookParser) => Promise<Result>): Promise<Result> {
     return runWrite(async () => {
       if (!parser && !(await fileSystem.hasEntry(filePath))) {
         throw new BookOpenError('missing-file', `Book file "${filePath}" does not exist`);
       }
       try {
-        parser ??= await openBookParser(format, { filePath, resourceDirectory }, dependencies);
+        parser ??= await openParser();
         return await task(parser);
       } catch (error) {
         throw convertToBookOpenError(error);
@@ -131,6 +142,7 @@ export async function openCachedPublication(
     prepareResources,
     getIndex: () => (index ??= buildIndex(outline)),
     loadSection: memoizeAsync(readOrConvertSection, IN_MEMORY_SECTION_COUNT),
+    isSectionConverted: sectionIndex => outline.sectionLengths[sectionIndex] !== null,
     async convertAllSections(signal) {
       if (!(await fileSystem.hasEntry(textsPath)) || outline.sectionLengths.includes(null)) {
         await collectSectionTexts(signal);

@@ -1,13 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { LRUCache } from 'lru-cache';
 
-import type { ParserDependencies } from '@formats/bookParser';
 import type { Publication } from '@formats/publication';
 
 import {
   openCachedPublication,
   type BookReference,
   type CachedPublication,
+  type PublicationDependencies,
 } from './openCachedPublication';
 import { recordExtractionUse } from '../storage/extractionCache';
 
@@ -20,7 +20,7 @@ export interface Publications {
 
 const IN_MEMORY_PUBLICATION_COUNT = 4;
 
-export function createPublications(dependencies: ParserDependencies): Publications {
+export function createPublications(dependencies: PublicationDependencies): Publications {
   const publicationsByHash = new LRUCache<string, Promise<CachedPublication>>({
     max: IN_MEMORY_PUBLICATION_COUNT,
   });

@@ -16,7 +16,8 @@ export type SleepTimer =
   | { option: 'chapter'; nextChapterStart: Locator | null };
 
 /** Why playback paused by itself. */
-export type PlaybackProblem = 'noVoice' | 'engineFailed' | 'engineSilent' | 'sectionFailed';
+export type PlaybackProblem =
+  'noVoice' | 'engineFailed' | 'engineSilent' | 'sectionFailed' | 'textNotExtracted';
 
 export interface Playback {
   book: Book;
@@ -30,6 +31,8 @@ export interface Playback {
   word: LocatorRange | null;
   sleepTimer: SleepTimer;
   problem: PlaybackProblem | null;
+  /** How far a PDF can be read with the screen off. Null if there is no such limit. */
+  lastExtractedPageNumber: number | null;
 }
 
 /** `playback` is null while no book is being read aloud. */

@@ -8,6 +8,7 @@ import type { PlatformAdapters } from '@platform/adapters';
 import type { MediaEvent, Voice } from '@platform/speech';
 
 import { chooseVoice, saveVoiceChoice } from './chooseVoice';
+import { extractTextAhead, rejectBackgroundExtraction } from './extractTextAhead';
 import { createListeningRecorder, type ListeningRecorderDependencies } from './listeningRecorder';
 import { mirrorToMediaSession } from './mirrorToMediaSession';
 import {
@@ -26,7 +27,7 @@ import type { Publications } from '../publication/publications';
 import { resolveLanguage } from '../text/language';
 
 /** `started`, or why the book cannot be read aloud. */
-export type ListenOutcome = 'started' | 'imageBook' | 'noText' | 'noEngine';
+export type ListenOutcome = 'started' | 'imageBook' | 'scan' | 'noText' | 'noEngine';
 
 export interface ReadAloud {
   store: PlaybackStore;
@@ -46,14 +47,21 @@ export interface ReadAloud {
 interface ReadAloudDependencies
   extends
     ListeningRecorderDependencies,
-    Pick<PlatformAdapters, 'fileSystem' | 'mediaSession' | 'speechEngine'> {
+    Pick<PlatformAdapters, 'appLifecycle' | 'fileSystem' | 'mediaSession' | 'speechEngine'> {
   preferences: Preferences;
   publications: Publications;
 }
 
 export function createReadAloud(dependencies: ReadAloudDependencies): ReadAloud {
-  const { database, dataChanges, mediaSession, preferences, publications, speechEngine } =
-    dependencies;
+  const {
+    appLifecycle,
+    database,
+    dataChanges,
+    mediaSession,
+    preferences,
+    publications,
+    speechEngine,
+  } = dependencies;
   const store: PlaybackStore = createStore<{ playback: Playback | null }>(() => ({
     playback: null,
   }));
@@ -86,6 +94,9 @@ export function createReadAloud(dependencies: ReadAloudDependencies): ReadAloud 
       publications.openPublication(book),
       speechEngine.listVoices(),
     ]);
+    if (publication.structure.isScan) {
+      return 'scan';
+    }
     if (voices.length === 0) {
       return 'noEngine';
     }
@@ -102,7 +113,8 @@ export function createReadAloud(dependencies: ReadAloudDependencies): ReadAloud 
     const previousTimer = getPlayback()?.sleepTimer;
     const playback: Playback = {
       book,
-      publication,
+      publication:
+        book.format === 'pdf' ? rejectBackgroundExtraction(publication, appLifecycle) : publication,
       language,
       voice: chooseVoice(voices, language, preferences),
       status: 'paused',
@@ -111,6 +123,7 @@ export function createReadAloud(dependencies: ReadAloudDependencies): ReadAloud 
       sleepTimer:
         previousTimer && 'deadlineMs' in previousTimer ? previousTimer : { option: 'off' },
       problem: null,
+      lastExtractedPageNumber: null,
     };
     recorder.recordStart(playback);
     store.setState({ playback });
@@ -131,6 +144,7 @@ export function createReadAloud(dependencies: ReadAloudDependencies): ReadAloud 
   };
   mediaSession.addListener(event => mediaEventHandlers[event]());
   mirrorToMediaSession(store, pauseListening, dependencies);
+  extractTextAhead(store, appLifecycle);
 
   // A new speed or voice takes effect from the current word.
   preferences.addListener(READ_ALOUD_PREFERENCES, () => {

@@ -1,5 +1,6 @@
 import type { PlaybackStatus, SpeechEngine } from '@platform/speech';
 
+import { TextNotExtractedError } from './extractTextAhead';
 import {
   updatePlayback,
   type Playback,
@@ -128,7 +129,9 @@ export function createSpeaker(
     }
 
     if (result.status === 'rejected') {
-      pauseForProblem('sectionFailed');
+      pauseForProblem(
+        result.reason instanceof TextNotExtractedError ? 'textNotExtracted' : 'sectionFailed',
+      );
     } else if (!result.value && direction === 1) {
       onBookEnd(playback);
     } else {

@@ -30,6 +30,8 @@ export interface ReaderController {
   viewerListener: ViewerListener;
   jumpToLocator(locator: Locator, options: JumpOptions): void;
   returnFromJump(): void;
+  /** True while the visible page is not the reading position. */
+  isPositionProvisional(): boolean;
   setDecorations(group: string, decorations: Decoration[]): void;
   /** A tap that no handler consumes shows the chrome. */
   addTapHandler(handler: TapHandler): Unsubscribe;
@@ -69,6 +71,7 @@ export function createReaderController(
     position: target ?? position,
     summary: getSummary(target ?? position, false),
     location: null,
+    pageTextStart: null,
     readingDirection: publication.structure.readingDirection,
     isZoomed: false,
     returnStack: target ? [{ locator: position, isProvisional: false }] : [],
@@ -81,6 +84,8 @@ export function createReaderController(
     isFollowingSpeech: true,
     bottomObstruction: 0,
     hasSaveFailed: false,
+    loadInterlinearSentences: null,
+    interlinearRevision: 0,
   }));
   policy.beginJump(target !== null);
 
@@ -149,6 +154,7 @@ export function createReaderController(
     store,
     events,
     viewerListener,
+    isPositionProvisional: policy.isProvisional,
 
     jumpToLocator(locator, options) {
       const { position: origin, returnStack, isSearchOpen } = store.getState();

@@ -1,6 +1,8 @@
 import type { Annotation } from '@database/queries/annotations';
 import type { ReadingDirection } from '@formats/bookParser';
 import type { Locator } from '@formats/locator';
+import type { TextRange } from '@formats/section';
+import type { InterlinearSentence } from '@platform/rpc/readerPage';
 import type {
   Decoration,
   LocationCause,
@@ -19,9 +21,14 @@ export type ReaderPanel =
   | { name: 'comicDisplay' }
   | { name: 'comicMode' }
   | { name: 'comicPages' }
+  | { name: 'pdfDisplay' }
+  | { name: 'goToPage' }
   | { name: 'recentPositions' }
   | { name: 'sleepTimer' }
   | { name: 'voice' }
+  | { name: 'interlinear' }
+  | { name: 'lookup'; tab: 'define' | 'translate'; selection: TextSelection }
+  | { name: 'assistant'; selectedText?: string; shouldExplain?: boolean }
   | { name: 'highlight'; highlight: Annotation; anchor: ViewerRect }
   | { name: 'note'; highlight: Annotation }
   | { name: 'footnote'; text: string; locator: Locator }
@@ -36,6 +43,8 @@ export interface ReaderState {
   summary: PositionSummary;
   /** Null until the first page is shown. */
   location: ViewerLocation | null;
+  /** The first word of a printed PDF page. It is before `position` if it is in mid-paragraph. */
+  pageTextStart: Locator | null;
   readingDirection: ReadingDirection;
   /** While a page is zoomed, a swipe along the left edge pans it. */
   isZoomed: boolean;
@@ -52,6 +61,15 @@ export interface ReaderState {
   /** The height above the safe area that a bar covers, which the viewer keeps free of text. */
   bottomObstruction: number;
   hasSaveFailed: boolean;
+  /** Null while interlinear text is off. */
+  loadInterlinearSentences:
+    ((sectionIndex: number, range: TextRange) => Promise<InterlinearSentence[]>) | null;
+  interlinearRevision: number;
+}
+
+/** Returns where reading on starts: `position`, or at the top of a PDF page its first word. */
+export function getTextPosition({ position, pageTextStart }: ReaderState): Locator {
+  return position.offset === 0 && pageTextStart ? pageTextStart : position;
 }
 
 export type ReaderEvents = {

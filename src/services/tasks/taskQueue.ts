@@ -2,7 +2,8 @@ import { Mutex } from 'async-mutex';
 import { memoize } from 'lodash-es';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type TaskKind = 'import' | 'delete' | 'index';
+export type TaskKind =
+  'import' | 'convert' | 'delete' | 'index' | 'languagePack' | 'backup' | 'upload' | 'bookDownload';
 
 export type TaskStatus = 'queued' | 'running' | 'done' | 'failed' | 'cancelled';
 
@@ -19,11 +20,17 @@ export interface TaskContext {
   reportProgress(progress: TaskProgress): void;
 }
 
+/** What a task that adds a book tells the user. */
+export interface TaskResult {
+  bookId: string;
+  note?: string;
+}
+
 export interface TaskDefinition {
   kind: TaskKind;
   /** What the task works on, as the user knows it, such as a book title. */
   subject: string;
-  runTask(context: TaskContext): Promise<void>;
+  runTask(context: TaskContext): Promise<TaskResult | void>;
 }
 
 export interface Task extends TaskDefinition {
@@ -32,12 +39,16 @@ export interface Task extends TaskDefinition {
   progress: TaskProgress | null;
   /** What `runTask` threw, if the status is `failed`. */
   error?: unknown;
+  /** What `runTask` returned, if the status is `done`. */
+  result?: TaskResult;
 }
 
 export interface TaskQueue {
   store: StoreApi<{ tasks: Task[] }>;
   /** Resolves with the task in its final status, and never rejects. */
   enqueueTask(definition: TaskDefinition): Promise<Task>;
+  /** Lists a task that failed in an earlier process, so that it can be retried. */
+  addFailedTask(definition: TaskDefinition, error: unknown): void;
   cancelTask(taskId: number): void;
   /** Replaces a failed or cancelled task with a new run of its definition. */
   retryTask(task: Task): Promise<Task>;
@@ -71,8 +82,11 @@ export function createTaskQueue(): TaskQueue {
     }
     updateTask(task.id, { status: 'running' });
     try {
-      await task.runTask({ signal, reportProgress: progress => updateTask(task.id, { progress }) });
-      return { status: 'done' };
+      const result = await task.runTask({
+        signal,
+        reportProgress: progress => updateTask(task.id, { progress }),
+      });
+      return { status: 'done', result: result ?? undefined };
     } catch (error) {
       return signal.aborted ? { status: 'cancelled' } : { status: 'failed', error };
     }
@@ -92,6 +106,11 @@ export function createTaskQueue(): TaskQueue {
     return { ...task, ...outcome };
   }
 
+  function addFailedTask(definition: TaskDefinition, error: unknown): void {
+    const task: Task = { ...definition, id: nextTaskId++, status: 'failed', progress: null, error };
+    store.setState(({ tasks }) => ({ tasks: [...tasks, task] }));
+  }
+
   function cancelTask(taskId: number): void {
     abortControllers.get(taskId)?.abort();
     if (store.getState().tasks.some(task => task.id === taskId && task.status === 'queued')) {
@@ -108,5 +127,5 @@ export function createTaskQueue(): TaskQueue {
     store.setState(({ tasks }) => ({ tasks: tasks.filter(isTaskActive) }));
   }
 
-  return { store, enqueueTask, cancelTask, retryTask, clearFinishedTasks };
+  return { store, enqueueTask, addFailedTask, cancelTask, retryTask, clearFinishedTasks };
 }

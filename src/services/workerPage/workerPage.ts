@@ -12,18 +12,22 @@ import { createInputFileFunctions } from './inputFileFunctions';
 
 const CONNECT_TIMEOUT_MS = 30_000;
 
-interface WorkerPageState {
+interface WorkerPageState<PageFunctions> {
   /** While this is true, the host keeps a WebView mounted and sets `page`. */
   hasJob: boolean;
-  page: WorkerPageFunctions | null;
+  page: PageFunctions | null;
 }
 
-export interface WorkerPage extends WorkerJobRunner {
-  store: StoreApi<WorkerPageState>;
+export interface WorkerPage<
+  PageFunctions = WorkerPageFunctions,
+> extends WorkerJobRunner<PageFunctions> {
+  store: StoreApi<WorkerPageState<PageFunctions>>;
   hostFunctions: InputFileFunctions;
 }
 
-function waitForPage(store: StoreApi<WorkerPageState>): Promise<WorkerPageFunctions> {
+function waitForPage<PageFunctions>(
+  store: StoreApi<WorkerPageState<PageFunctions>>,
+): Promise<PageFunctions> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       unsubscribe();
@@ -39,8 +43,11 @@ function waitForPage(store: StoreApi<WorkerPageState>): Promise<WorkerPageFuncti
   });
 }
 
-export function createWorkerPage(fileSystem: FileSystem): WorkerPage {
-  const store = createStore<WorkerPageState>(() => ({ hasJob: false, page: null }));
+export function createWorkerPage<PageFunctions = WorkerPageFunctions>(
+  fileSystem: FileSystem,
+  extraHostFunctions: object = {},
+): WorkerPage<PageFunctions> {
+  const store = createStore<WorkerPageState<PageFunctions>>(() => ({ hasJob: false, page: null }));
   const mutex = new Mutex();
   let currentInputPath: string | null = null;
 
@@ -53,7 +60,7 @@ export function createWorkerPage(fileSystem: FileSystem): WorkerPage {
 
   return {
     store,
-    hostFunctions: createInputFileFunctions(fileSystem, getInputPath),
+    hostFunctions: { ...extraHostFunctions, ...createInputFileFunctions(fileSystem, getInputPath) },
     runJob: (inputPath, job) =>
       mutex.runExclusive(async () => {
         currentInputPath = inputPath;

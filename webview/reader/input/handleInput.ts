@@ -4,7 +4,7 @@ import type { TextSelection } from '@platform/viewer';
 
 import { clearTextSelection, hasTextSelection } from './domSelection';
 import { openImageAt, openLinkAt } from './links';
-import { recognizeGestures } from './recognizeGestures';
+import { isPageTurnSwipe, recognizeGestures } from './recognizeGestures';
 import type { AutoScroller } from '../aids/AutoScroller';
 import type { FocusMode } from '../aids/FocusMode';
 import type { Ruler } from '../aids/Ruler';
@@ -13,8 +13,6 @@ import { findWordAt } from '../content/textUnits';
 import type { Navigator } from '../Navigator';
 import { PagedLayout } from '../paged/PagedLayout';
 
-const TURN_DISTANCE_FRACTION = 0.25;
-const FLING_VELOCITY_PX_PER_MS = 0.25;
 const WORD_TAP_TOLERANCE_PX = 3;
 
 export interface ReaderParts {
@@ -74,11 +72,7 @@ export function handleInput(
   }
 
   function handleRelease(distanceX: number, velocityX: number): void {
-    const isFling = Math.abs(velocityX) > FLING_VELOCITY_PX_PER_MS;
-    const shouldTurn = isFling
-      ? Math.sign(velocityX) === Math.sign(distanceX)
-      : Math.abs(distanceX) > innerWidth * TURN_DISTANCE_FRACTION;
-    if (shouldTurn) {
+    if (isPageTurnSwipe(distanceX, velocityX)) {
       navigator.turnPage(navigator.getDirectionForSide(distanceX < 0 ? 1 : -1));
     } else if (navigator.layout instanceof PagedLayout) {
       navigator.layout.cancelDrag();

@@ -4,6 +4,8 @@ import type { Point } from '../content/textGeometry';
 const TOUCH_SLOP_PX = 10;
 const LONG_PRESS_DURATION_MS = 450;
 const VELOCITY_WINDOW_MS = 100;
+const TURN_DISTANCE_FRACTION = 0.25;
+const FLING_VELOCITY_PX_PER_MS = 0.25;
 
 export interface GestureHandlers {
   /** Returns true to consume the rest of the gesture. */
@@ -12,7 +14,7 @@ export interface GestureHandlers {
   onHorizontalDrag(distanceX: number): void;
   /** `velocityX` is in pixels per millisecond. Both values are 0 if the system took the touch. */
   onHorizontalRelease(distanceX: number, velocityX: number): void;
-  onVerticalDrag(point: Point): void;
+  onVerticalDrag?(point: Point): void;
 }
 
 interface Sample extends Point {
@@ -34,6 +36,14 @@ function getVelocityX(samples: Sample[], last: Sample): number {
   return first && first.timeMs < last.timeMs
     ? (last.x - first.x) / (last.timeMs - first.timeMs)
     : 0;
+}
+
+/** Takes the values of `onHorizontalRelease`. */
+export function isPageTurnSwipe(distanceX: number, velocityX: number): boolean {
+  const isFling = Math.abs(velocityX) > FLING_VELOCITY_PX_PER_MS;
+  return isFling
+    ? Math.sign(velocityX) === Math.sign(distanceX)
+    : Math.abs(distanceX) > innerWidth * TURN_DISTANCE_FRACTION;
 }
 
 /** Recognizes taps and drags. A long press is left to the browser, which selects text. */
@@ -65,7 +75,7 @@ export function recognizeGestures(handlers: GestureHandlers): void {
     if (gesture.axis === 'horizontal') {
       handlers.onHorizontalDrag(distanceX);
     } else if (gesture.axis === 'vertical') {
-      handlers.onVerticalDrag(sample);
+      handlers.onVerticalDrag?.(sample);
     }
   });
 

@@ -14,6 +14,8 @@ import { BottomDock } from './chrome/BottomDock';
 import { TopBar } from './chrome/TopBar';
 import { BrightnessSwipe } from './comfort/BrightnessSwipe';
 import { DeviceSettings } from './comfort/DeviceSettings';
+import { useInterlinear } from './language/useInterlinear';
+import { useTapToDefine } from './language/useTapToDefine';
 import { ContentsDrawer } from './navigation/ContentsDrawer';
 import { PageSkeleton } from './PageSkeleton';
 import { ReaderPanels } from './ReaderPanels';
@@ -44,16 +46,18 @@ export function ReaderContent(): ReactElement {
 
 /** The features over the page, from back to front. */
 function ReaderLayers(): ReactElement {
-  const { book } = useReader();
+  const { book, publication } = useReader();
   const { Controls, hasText, canAutoScroll } = READER_PARTS[getBookKind(book.format)];
   const isSearchOpen = useReaderState(state => state.isSearchOpen);
   useReaderLifecycle();
   useReadingSession();
+  useInterlinear();
+  useTapToDefine();
 
   return (
     <>
       <BrightnessSwipe />
-      <TopBar hasText={hasText} canAutoScroll={canAutoScroll} />
+      <TopBar hasText={hasText && !publication.structure.isScan} canAutoScroll={canAutoScroll} />
       <BottomDock>
         <Controls />
       </BottomDock>

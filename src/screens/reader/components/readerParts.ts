@@ -6,6 +6,8 @@ import { TextControls } from './chrome/TextControls';
 import type { ViewerCapabilities } from './chrome/TopBar';
 import { ComicControls } from './comic/ComicControls';
 import { ComicViewer } from './comic/ComicViewer';
+import { PdfControls } from './pdf/PdfControls';
+import { PdfViewer } from './pdf/PdfViewer';
 import { TextViewer } from './text/TextViewer';
 
 interface ReaderParts extends ViewerCapabilities {
@@ -18,5 +20,6 @@ interface ReaderParts extends ViewerCapabilities {
 /** What differs between the kinds of book. The rest of the reader is shared. */
 export const READER_PARTS: Record<BookKind, ReaderParts> = {
   text: { Viewer: TextViewer, Controls: TextControls, hasText: true, canAutoScroll: true },
+  pdf: { Viewer: PdfViewer, Controls: PdfControls, hasText: true, canAutoScroll: false },
   comic: { Viewer: ComicViewer, Controls: ComicControls, hasText: false, canAutoScroll: false },
 };

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 
 import { showSnackbar } from '@components/SnackbarHost';
+import { isLargePdf } from '@formats/limits';
 import { useServices } from '@hooks/useServices';
 import { indexInBackground } from '@services/passageSearch/indexLibrary';
 import { getMessage } from '@strings/messages';
@@ -11,20 +12,22 @@ import { useReader, useReaderState } from './useReader';
 /** Leaves time for the neighbouring pages to be prepared first. */
 const BACKGROUND_CONVERSION_DELAY_MS = 1500;
 
-/** Converts the rest of the book in the background, and updates the library on leaving. */
+/** Converts the rest of the book in the background, and updates and syncs the library on leaving. */
 export function useReaderLifecycle(): void {
-  const { passageIndex } = useServices();
+  const { passageIndex, sync } = useServices();
   const { book, publication, refreshSummary, publishPosition } = useReader();
   const isPageShown = useReaderState(state => state.location !== null);
   const hasSaveFailed = useReaderState(state => state.hasSaveFailed);
 
-  useFocusEffect(useCallback(() => () => void publishPosition(), [publishPosition]));
+  useFocusEffect(
+    useCallback(() => () => void publishPosition().then(sync.runSync), [publishPosition, sync]),
+  );
 
   // The book is indexed for search once it is closed, so that no page turn waits for that.
   useEffect(() => () => indexInBackground(book, passageIndex), [book, passageIndex]);
 
   useEffect(() => {
-    if (!isPageShown) {
+    if (!isPageShown || isLargePdf(book)) {
       return;
     }
     const abortController = new AbortController();
@@ -36,7 +39,7 @@ export function useReaderLifecycle(): void {
       clearTimeout(timer);
       abortController.abort();
     };
-  }, [isPageShown, publication, refreshSummary]);
+  }, [book, isPageShown, publication, refreshSummary]);
 
   useEffect(() => {
     if (hasSaveFailed) {

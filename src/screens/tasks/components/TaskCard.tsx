@@ -53,6 +53,7 @@ export function TaskCard({ task }: { task: Task }): ReactElement {
             {failure.title}. {failure.message}
           </Text>
         )}
+        {task.result?.note && <SecondaryText variant="bodySmall">{task.result.note}</SecondaryText>}
         {status === 'running' && (
           <>
             <ProgressBar progress={fraction} style={styles.progress} />

@@ -31,7 +31,7 @@ export function TopBar(capabilities: ViewerCapabilities): ReactElement {
 
 function TopBarContent({ hasText, canAutoScroll }: ViewerCapabilities): ReactElement {
   const navigation = useNavigation();
-  const { book, store, openPanel, startAutoScroll } = useReader();
+  const { book, publication, store, openPanel, startAutoScroll } = useReader();
   const chapterTitle = useReaderState(state => formatChapterTitle(state.summary.chapter));
 
   return (
@@ -59,6 +59,11 @@ function TopBarContent({ hasText, canAutoScroll }: ViewerCapabilities): ReactEle
       <BookmarkAction />
       <OverflowMenu
         items={compact([
+          publication.structure.isPageBased && {
+            icon: 'numeric',
+            title: getMessage('reader.goToPage.title'),
+            onPress: () => openPanel({ name: 'goToPage' }),
+          },
           {
             icon: 'history',
             title: getMessage('reader.recentPositions.title'),

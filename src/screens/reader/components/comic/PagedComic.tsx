@@ -13,7 +13,7 @@ import { SPACING } from '@theme/tokens';
 
 import { ComicPageImage } from './ComicPageImage';
 import { useComicPageQuery } from './useComicPageQuery';
-import { useComicViewer } from './useComicViewer';
+import { useImageViewer } from '../../hooks/useImageViewer';
 import { useReader, useReaderState } from '../../hooks/useReader';
 
 /** The visible page and one on each side, each of which is decoded at full resolution. */
@@ -85,7 +85,7 @@ export function PagedComic({ direction }: { direction: ReadingDirection }): Reac
 
   const reportInitialPage = useEffectEvent(() => reportPage(initialPageIndex, 'layout'));
   useEffect(() => reportInitialPage(), []);
-  useComicViewer({
+  useImageViewer({
     readingDirection: direction,
     goToLocator: locator => showPage(locator.sectionIndex, 'jump'),
     turnPage,

@@ -15,7 +15,7 @@ import {
 import { ComicPageImage } from './ComicPageImage';
 import { StripZoom } from './StripZoom';
 import { useComicPageQuery } from './useComicPageQuery';
-import { useComicViewer } from './useComicViewer';
+import { useImageViewer } from '../../hooks/useImageViewer';
 import { useReader, useReaderState } from '../../hooks/useReader';
 
 const SCROLL_REPORT_INTERVAL_MS = 150;
@@ -94,7 +94,7 @@ export function StripComic(): ReactElement {
     );
   }
 
-  useComicViewer({
+  useImageViewer({
     readingDirection: 'ltr',
     goToLocator: locator => showLocator(locator, 'jump'),
     turnPage: direction => scrollBy(direction * visibleHeight * PAGE_TURN_FRACTION, 'move'),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LabelledAction } from '@components/LabelledAction';
 import { getBookKind } from '@formats/bookFormat';
 import { useStartListening } from '@hooks/useReadAloud';
+import { getTextPosition } from '@services/reading/readerState';
 import { getMessage } from '@strings/messages';
 
 import { useReader } from '../../hooks/useReader';
@@ -13,8 +14,8 @@ export function ListenAction(): ReactElement {
   const startListening = useStartListening(book);
 
   function listenFromHere(): void {
-    const { position, selection, viewer } = store.getState();
-    startListening(selection?.range.start ?? position);
+    const { selection, viewer } = store.getState();
+    startListening(selection?.range.start ?? getTextPosition(store.getState()));
     viewer?.clearSelection();
     store.setState({ selection: null, isChromeVisible: false, autoScroll: 'off' });
   }

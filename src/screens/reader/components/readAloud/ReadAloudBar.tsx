@@ -6,6 +6,7 @@ import { Button } from '@components/Button';
 import { Chip } from '@components/Chip';
 import { Icon } from '@components/Icon';
 import { IconAction } from '@components/IconAction';
+import { ProgressBar } from '@components/ProgressBar';
 import { Touchable } from '@components/Touchable';
 import { SecondaryText } from '@components/Typography';
 import { usePreferenceField } from '@hooks/usePreferences';
@@ -52,6 +53,7 @@ export function ReadAloudBar(): ReactElement {
         />
         <SleepTimerChip />
       </View>
+      <ExtractionProgress />
     </View>
   );
 }
@@ -99,6 +101,22 @@ function TransportControls(): ReactElement {
   );
 }
 
+function ExtractionProgress(): ReactElement | null {
+  const total = useReader().publication.sectionCount;
+  const number = usePlayback(playback => playback.lastExtractedPageNumber);
+  if (number === null) {
+    return null;
+  }
+  return (
+    <View style={styles.extraction}>
+      <ProgressBar progress={number / total} />
+      <SecondaryText variant="bodySmall" style={styles.extractionText}>
+        {getMessage('readAloud.extractionProgress', { number, total })}
+      </SecondaryText>
+    </View>
+  );
+}
+
 function ProblemNotice({ problem }: { problem: PlaybackProblem }): ReactElement {
   const { appLifecycle } = useServices();
   return (
@@ -131,6 +149,8 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.floating,
   },
   problem: { width: '100%', paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
+  extraction: { width: '100%', gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  extractionText: { textAlign: 'center' },
   transport: {
     flexGrow: 1,
     flexBasis: 300,

@@ -4,19 +4,21 @@ import type { ReadingDirection } from '@formats/bookParser';
 import type { Locator } from '@formats/locator';
 import type { TurnDirection } from '@platform/viewer';
 
-import { useReader } from '../../hooks/useReader';
+import { useReader } from './useReader';
 
-interface ComicNavigation {
+interface PageNavigation {
   readingDirection: ReadingDirection;
   goToLocator(locator: Locator): void;
+  revealLocator?(locator: Locator): void;
   turnPage(direction: TurnDirection): void;
 }
 
-/** Makes the calling component the reader's viewer while it is mounted. */
-export function useComicViewer(navigation: ComicNavigation): void {
+/** Makes the calling component, whose pages have no selectable text, the reader's viewer. */
+export function useImageViewer(navigation: PageNavigation): void {
   const { store } = useReader();
   const { readingDirection } = navigation;
   const goToLocator = useEffectEvent(navigation.goToLocator);
+  const revealLocator = useEffectEvent((locator: Locator) => navigation.revealLocator?.(locator));
   const turnPage = useEffectEvent(navigation.turnPage);
 
   useEffect(() => {
@@ -25,8 +27,7 @@ export function useComicViewer(navigation: ComicNavigation): void {
       viewer: {
         goToLocator: locator => goToLocator(locator),
         turnPage: direction => turnPage(direction),
-        // A comic has no text to follow or select.
-        revealLocator: () => {},
+        revealLocator: locator => revealLocator(locator),
         clearSelection: () => {},
       },
     });

@@ -1,0 +1,19 @@
+import { getHeight, getWidth, type Box } from '@formats/pdf/geometry';
+
+export function appendElement(parent: Element, className: string): HTMLDivElement {
+  const element = document.createElement('div');
+  element.className = className;
+  parent.append(element);
+  return element;
+}
+
+export function positionElement({ style }: HTMLElement, box: Box): void {
+  style.left = `${box.left}px`;
+  style.top = `${box.top}px`;
+  style.width = `${getWidth(box)}px`;
+  style.height = `${getHeight(box)}px`;
+}
+
+export function getViewportBox(): Box {
+  return { left: 0, top: 0, right: innerWidth, bottom: innerHeight };
+}
