@@ -19,6 +19,14 @@ const config: ExpoConfig = {
     deploymentTarget: '17.2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The user's own server can have any name, and on a home network often has no certificate.
+      // iOS ignores NSAllowsArbitraryLoads if NSAllowsLocalNetworking is also present.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
+      NSLocalNetworkUsageDescription:
+        'Deckle shares books with nearby phones and connects to the servers that you set up.',
+      NSBonjourServices: ['_deckle._tcp'],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -47,6 +55,7 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
     'expo-font',
     ['expo-media-control', { notificationIcon: './assets/mark.png' }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks Deckle.' }],

@@ -5,6 +5,7 @@ import type { OrientationLock } from '@platform/display';
 import type { ExternalFile } from '@platform/documentPicker';
 import { createIncomingFileQueue } from '@platform/incomingFiles';
 
+import { createSimulatedModel } from './simulatedModel';
 import { createSimulatedSecurity, type SimulatedSecurity } from './simulatedSecurity';
 import { createSimulatedSpeech, type SimulatedSpeech } from './simulatedSpeech';
 
@@ -14,6 +15,7 @@ const SYSTEM_BRIGHTNESS = 0.6;
 interface DeviceState {
   isForeground: boolean;
   isOnline: boolean;
+  isOnWifi: boolean;
   brightnessOverride: number | null;
   isKeptAwake: boolean;
   isNavigationBarHidden: boolean;
@@ -37,6 +39,7 @@ export interface SimulatedDevice {
     | 'display'
     | 'haptics'
     | 'incomingFiles'
+    | 'localModel'
     | 'networkState'
     | 'clipboard'
     | 'shareSheet'
@@ -48,6 +51,7 @@ export interface SimulatedDevice {
   >;
   setForeground(isForeground: boolean): void;
   setOnline(isOnline: boolean): void;
+  setOnWifi(isOnWifi: boolean): void;
   pressBack(): void;
   /** Hands files to the app, as Share and Open with do. */
   sendFiles(files: ExternalFile[]): void;
@@ -62,6 +66,7 @@ export function createSimulatedDevice(): SimulatedDevice {
   const state: DeviceState = {
     isForeground: true,
     isOnline: true,
+    isOnWifi: true,
     brightnessOverride: null,
     isKeptAwake: false,
     isNavigationBarHidden: false,
@@ -89,12 +94,17 @@ export function createSimulatedDevice(): SimulatedDevice {
       updateState({ isOnline });
       events.emit('online', isOnline);
     },
+    setOnWifi(isOnWifi) {
+      updateState({ isOnWifi });
+      events.emit('online', state.isOnline);
+    },
     pressBack: () => [...backListeners].at(-1)?.(),
     sendFiles: files => void incomingFiles.deliverFiles(files),
     adapters: {
       ...security.adapters,
       ...speech.adapters,
       incomingFiles,
+      localModel: createSimulatedModel(),
       appLifecycle: {
         isForeground: () => state.isForeground,
         restartApp: async () => globalThis.location?.reload(),
@@ -120,6 +130,7 @@ export function createSimulatedDevice(): SimulatedDevice {
       },
       networkState: {
         isOnline: async () => state.isOnline,
+        isOnWifi: async () => state.isOnWifi,
         addListener(listener) {
           events.on('online', listener);
           return () => events.off('online', listener);

@@ -23,7 +23,7 @@ async function showFileInput(mode: 'multiple' | 'webkitdirectory'): Promise<File
   return event.type === 'cancel' ? null : Array.from(input.files ?? []);
 }
 
-export const documentPicker: DocumentPicker = {
+export const documentPicker: Omit<DocumentPicker, 'pickOutputDirectory'> = {
   async pickFiles() {
     const files = await showFileInput('multiple');
     return Promise.all((files ?? []).map(uploadFile));

@@ -4,14 +4,22 @@ import type { AddressInfo } from 'node:net';
 
 import { memoize } from 'lodash-es';
 
+import { createChatCompletionsApp } from './chatCompletions';
+import { createHardcoverApp } from './hardcover';
 import { createOpenLibraryApp } from './openLibrary';
+import { createPackRegistryApp } from './packRegistry';
+import { createWebDavApp, WEBDAV_HOSTNAME } from './webDav';
 
 type AppFactory = () => RequestListener;
 
 /** To add a stand-in server, map each host name that it answers to its Express app's factory. */
 const APP_FACTORIES_BY_HOSTNAME = new Map<string, AppFactory>([
+  ['api.hardcover.app', createHardcoverApp],
+  ['assistant.test', createChatCompletionsApp],
+  ['storage.googleapis.com', createPackRegistryApp],
   ['openlibrary.org', createOpenLibraryApp],
   ['covers.openlibrary.org', createOpenLibraryApp],
+  [WEBDAV_HOSTNAME, createWebDavApp],
 ]);
 
 /** Serves `app` on a free loopback port until the process exits, and returns its origin. */

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import type { Book } from '@database/queries/books';
 import { useServices } from '@hooks/useServices';
+import { useIsFileMissing } from '@hooks/useSync';
 import { COVER_ASPECT_RATIO, RADIUS, SERIF_FONT, SHADOW } from '@theme/tokens';
 
 const CLOTH_COLORS = [
@@ -29,13 +30,14 @@ interface BookCoverProps {
 
 export function BookCover({ book, width, children }: BookCoverProps): ReactElement {
   const { fileSystem } = useServices();
+  const isCoverMissing = useIsFileMissing(book.coverPath);
   const backgroundColor = CLOTH_COLORS[parseInt(book.sha256.slice(0, 2), 16) % CLOTH_COLORS.length];
   return (
     <View
       aria-hidden
       style={[styles.cover, { width, height: width / COVER_ASPECT_RATIO, backgroundColor }]}
     >
-      {book.coverPath ? (
+      {book.coverPath && !isCoverMissing ? (
         <Image
           source={fileSystem.getUri(book.coverPath)}
           recyclingKey={book.coverPath}

@@ -65,10 +65,8 @@ export interface BookFile {
   password?: string | null;
 }
 
-export interface ParserDependencies extends Pick<
-  PlatformAdapters,
-  'crypto' | 'fileSystem' | 'zipArchive'
-> {
+export interface ParserDependencies extends Pick<PlatformAdapters, 'crypto' | 'fileSystem'> {
+  zipArchive: Omit<PlatformAdapters['zipArchive'], 'createArchive'>;
   workerPage: WorkerJobRunner;
 }
 

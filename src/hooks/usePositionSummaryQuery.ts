@@ -5,11 +5,14 @@ import { restoreLocator } from '@services/publication/locators';
 import { summarizePosition, type PositionSummary } from '@services/publication/progress';
 
 import { useServices } from './useServices';
+import { useIsFileMissing } from './useSync';
 
 /** Loads the chapter and the remaining length at the book's stored position. */
 export function usePositionSummaryQuery(book: Book): UseQueryResult<PositionSummary> {
   const { publications } = useServices();
+  const isStored = useIsFileMissing(book.filePath) === false;
   return useQuery({
+    enabled: isStored,
     queryKey: ['positionSummary', book.id, book.locator],
     async queryFn() {
       const publication = await publications.openPublication(book);

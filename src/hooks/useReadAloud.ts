@@ -3,13 +3,14 @@ import { useStore } from 'zustand';
 
 import { showSnackbar } from '@components/SnackbarHost';
 import type { Book } from '@database/queries/books';
-import { getBookOpenErrorCode } from '@formats/bookOpenError';
 import type { Locator } from '@formats/locator';
 import type { Voice } from '@platform/speech';
 import type { Playback } from '@services/readAloud/playbackState';
+import { describeError } from '@strings/describeError';
 import { getMessage } from '@strings/messages';
 
 import { useServices } from './useServices';
+import { useIsFileMissing } from './useSync';
 
 /** Returns null while nothing is read aloud. The playback changes with every word, so select little. */
 export function usePlayback<Value>(selectValue: (playback: Playback) => Value): Value | null {
@@ -19,18 +20,25 @@ export function usePlayback<Value>(selectValue: (playback: Playback) => Value): 
 
 /** Returns a function that reads `book` aloud from a locator, or else from where it was left. */
 export function useStartListening(book: Book): (locator?: Locator) => void {
-  const { readAloud } = useServices();
+  const { readAloud, sync } = useServices();
+  const isMissing = useIsFileMissing(book.filePath);
   const { mutate } = useMutation({
     async mutationFn(locator: Locator | undefined) {
       if (!locator && readAloud.store.getState().playback?.book.id === book.id) {
         return readAloud.resumeListening();
+      }
+      if (isMissing) {
+        showSnackbar(getMessage('sync.book.downloadStarted', { title: book.title }));
+        if (!(await sync.downloadBook(book))) {
+          return;
+        }
       }
       const outcome = await readAloud.startListening(book, locator);
       if (outcome !== 'started') {
         showSnackbar(getMessage(`readAloud.refusal.${outcome}`));
       }
     },
-    onError: error => showSnackbar(getMessage(`bookErrors.${getBookOpenErrorCode(error)}.title`)),
+    onError: error => showSnackbar(describeError(error).title),
   });
   return locator => mutate(locator);
 }

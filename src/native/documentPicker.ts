@@ -1,9 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, type File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 
 import { getFileExtension, isHiddenPath } from '@formats/resourcePath';
 import type { DocumentPicker, ExternalFile } from '@platform/documentPicker';
 import { yieldToEventLoop } from '@services/tasks/cancellation';
+
+import { getDataUri } from './dataDirectory';
 
 /** The last segment of a `content://` URI may be only an id. Markdown has no other signature. */
 export function describeFile(file: File): ExternalFile {
@@ -21,6 +23,18 @@ async function listFiles(directory: Directory): Promise<ExternalFile[]> {
   return fileLists.flat();
 }
 
+async function pickDirectory(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    // The two platforms reject with different codes, and with these words in common.
+    if (String(error).includes('cancelled by the user')) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 export const documentPicker: DocumentPicker = {
   async pickFiles() {
     // No MIME filter: file providers report many book formats as application/octet-stream.
@@ -29,14 +43,12 @@ export const documentPicker: DocumentPicker = {
   },
 
   async pickDirectoryFiles() {
-    try {
-      return await listFiles(await Directory.pickDirectoryAsync());
-    } catch (error) {
-      // The two platforms reject with different codes, and with these words in common.
-      if (String(error).includes('cancelled by the user')) {
-        return null;
-      }
-      throw error;
-    }
+    const directory = await pickDirectory();
+    return directory && listFiles(directory);
+  },
+
+  async pickOutputDirectory() {
+    const directory = await pickDirectory();
+    return directory && { saveFile: path => new File(getDataUri(path)).copy(directory) };
   },
 };

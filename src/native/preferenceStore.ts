@@ -9,6 +9,8 @@ const storage = createMMKV({ id: 'preferences', path: getAbsolutePath('preferenc
 
 export const preferenceStore: PreferenceStore = {
   getValue: key => storage.getString(key),
+  getAllValues: () =>
+    Object.fromEntries(storage.getAllKeys().map(key => [key, storage.getString(key) ?? 'null'])),
   setValue: (key, value) => storage.set(key, value),
   clearValues: () => storage.clearAll(),
 };

@@ -3,22 +3,32 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { AssistantEndpointScreen } from '@screens/assistant/AssistantEndpointScreen';
+import { AssistantSettingsScreen } from '@screens/assistant/AssistantSettingsScreen';
+import { BackupScreen } from '@screens/backup/BackupScreen';
 import { BookDetailScreen } from '@screens/book/BookDetailScreen';
 import { EditBookScreen } from '@screens/book/EditBookScreen';
 import { FetchMetadataScreen } from '@screens/book/FetchMetadataScreen';
 import { EditFlashcardScreen } from '@screens/flashcards/EditFlashcardScreen';
 import { ReviewScreen } from '@screens/flashcards/ReviewScreen';
+import { HardcoverLinkScreen } from '@screens/hardcover/HardcoverLinkScreen';
+import { HardcoverScreen } from '@screens/hardcover/HardcoverScreen';
 import { IncomingFileReceiver } from '@screens/import/IncomingFileReceiver';
+import { LanguagePacksScreen } from '@screens/languagePacks/LanguagePacksScreen';
 import { AddBooksScreen } from '@screens/library/AddBooksScreen';
 import { ShelfScreen } from '@screens/library/ShelfScreen';
 import { SmartShelfEditorScreen } from '@screens/library/SmartShelfEditorScreen';
 import { TagsScreen } from '@screens/library/TagsScreen';
 import { LockSettingsScreen } from '@screens/lock/LockSettingsScreen';
 import { AboutScreen } from '@screens/more/AboutScreen';
+import { NearbyBookScreen } from '@screens/nearby/NearbyBookScreen';
+import { NearbyScreen } from '@screens/nearby/NearbyScreen';
 import { QuoteCardScreen } from '@screens/quoteCard/QuoteCardScreen';
 import { ReaderScreen } from '@screens/reader/ReaderScreen';
 import { AppearanceScreen } from '@screens/settings/AppearanceScreen';
 import { PrivacyScreen } from '@screens/settings/PrivacyScreen';
+import { SyncAccountScreen } from '@screens/sync/SyncAccountScreen';
+import { SyncScreen } from '@screens/sync/SyncScreen';
 import { TasksScreen } from '@screens/tasks/TasksScreen';
 import { YearReviewScreen } from '@screens/yearReview/YearReviewScreen';
 import { useAppTheme, type AppTheme } from '@theme/appTheme';
@@ -71,8 +81,18 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="YearReview" component={YearReviewScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
           <Stack.Screen name="Appearance" component={AppearanceScreen} />
+          <Stack.Screen name="Hardcover" component={HardcoverScreen} />
+          <Stack.Screen name="HardcoverLink" component={HardcoverLinkScreen} />
+          <Stack.Screen name="AssistantSettings" component={AssistantSettingsScreen} />
+          <Stack.Screen name="AssistantEndpoint" component={AssistantEndpointScreen} />
+          <Stack.Screen name="LanguagePacks" component={LanguagePacksScreen} />
           <Stack.Screen name="LockSettings" component={LockSettingsScreen} />
+          <Stack.Screen name="Nearby" component={NearbyScreen} />
+          <Stack.Screen name="NearbyBook" component={NearbyBookScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Sync" component={SyncScreen} />
+          <Stack.Screen name="SyncAccount" component={SyncAccountScreen} />
         </Stack.Navigator>
         <IncomingFileReceiver />
       </Portal.Host>

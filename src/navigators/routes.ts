@@ -47,8 +47,19 @@ export type RootStackParamList = {
   YearReview: { year: number };
   About: undefined;
   Appearance: undefined;
+  AssistantSettings: undefined;
+  /** With `shouldEnable`, saving also turns the endpoint on. */
+  AssistantEndpoint: { shouldEnable: boolean };
+  LanguagePacks: undefined;
+  Hardcover: undefined;
+  HardcoverLink: { bookId: string };
   LockSettings: undefined;
+  Nearby: { bookId: string } | undefined;
+  NearbyBook: undefined;
   Privacy: undefined;
+  Backup: undefined;
+  Sync: undefined;
+  SyncAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

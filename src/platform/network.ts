@@ -6,6 +6,8 @@ export interface TransportRequest {
   method: string;
   headers: Record<string, string>;
   body?: string;
+  /** The `FileSystem` path of a file to stream as the body of a PUT. */
+  bodyPath?: string;
 }
 
 export interface TransportResponse {
@@ -18,12 +20,22 @@ export interface TransportResponse {
 
 /** Only `HttpClient` may call it. */
 export interface HttpTransport {
-  /** Sends no cookies and follows no redirect. `signal` also stops the reading of the body. */
-  sendRequest(request: TransportRequest, signal: AbortSignal): Promise<TransportResponse>;
+  /**
+   * Sends no cookies and follows no redirect, except that the system's uploader decides both for
+   * a request with `bodyPath`. `signal` also stops the reading of the body.
+   */
+  sendRequest(
+    request: TransportRequest,
+    signal: AbortSignal,
+    onUploadProgress?: () => void,
+  ): Promise<TransportResponse>;
 }
 
 export interface NetworkState {
   /** True on any network, even one without internet access. */
   isOnline(): Promise<boolean>;
+  /** True on Wi-Fi or Ethernet. */
+  isOnWifi(): Promise<boolean>;
+  /** `listener` is also called when the type of the network changes. */
   addListener(listener: (isOnline: boolean) => void): Unsubscribe;
 }

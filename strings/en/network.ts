@@ -25,6 +25,11 @@ export const network = {
     unauthorized: { title: 'Access was refused', detail: "The server didn't let Deckle in." },
     'not-found': { title: 'Nothing was found there', detail: 'It may have moved or been removed.' },
     'rate-limited': { title: 'Too many requests', detail: 'Wait a minute and try again.' },
+    'upload-size-limit': {
+      title: 'Too large for the server',
+      detail: "Raise the server's upload size limit and try again.",
+    },
+    'server-full': { title: 'The server is full', detail: 'Free some space there and try again.' },
     'server-error': { title: 'The server has a problem', detail: 'Try again later.' },
     'unexpected-response': {
       title: "Couldn't understand the server",

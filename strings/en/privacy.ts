@@ -13,6 +13,11 @@ export const privacy = {
   emptyMessage: 'Every server that Deckle contacts will be listed here, with the reason.',
   requestCount: { one: '1 request', other: '%{count} requests' },
   purpose: {
+    assistant: 'Asking your custom assistant',
+    languagePack: 'Downloading a language pack',
+    hardcover: 'Sending progress to Hardcover',
+    sync: 'Syncing with your server',
+    nearby: 'Sharing a book nearby',
     metadata: 'Fetching book details',
   } satisfies Record<RequestPurpose, string>,
 };

@@ -1,6 +1,4 @@
-import type { TransportRequest, TransportResponse } from '@platform/network';
-
-import { nodeHttpTransport } from './httpTransport';
+import type { HttpTransport, TransportRequest, TransportResponse } from '@platform/network';
 
 /** `HttpTransport` for RPC, which can pass an id but neither a signal nor a function. */
 export interface HttpRelay {
@@ -12,7 +10,7 @@ export interface HttpRelay {
   abortRequest(requestId: number): Promise<void>;
 }
 
-export function createHttpRelay(): HttpRelay {
+export function createHttpRelay(transport: HttpTransport): HttpRelay {
   const abortControllers = new Map<number, AbortController>();
   const responses = new Map<number, TransportResponse>();
 
@@ -20,7 +18,7 @@ export function createHttpRelay(): HttpRelay {
     async sendRequest(requestId, request) {
       const abortController = new AbortController();
       abortControllers.set(requestId, abortController);
-      const response = await nodeHttpTransport.sendRequest(request, abortController.signal);
+      const response = await transport.sendRequest(request, abortController.signal);
       responses.set(requestId, response);
       return { status: response.status, headers: response.headers };
     },

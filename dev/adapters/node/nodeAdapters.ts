@@ -1,13 +1,16 @@
 import { mkdirSync } from 'node:fs';
+import { createServer } from 'node:net';
 
 import type { PlatformAdapters } from '@platform/adapters';
+import { createHttpListener } from '@platform/createHttpListener';
 
 import { nodeBundledAssets } from './bundledAssets';
 import { createNodeFileSystem, createPathResolver } from './fileSystem';
 import { createHttpRelay, type HttpRelay } from './httpRelay';
-import { nodeHttpTransport } from './httpTransport';
+import { createNodeHttpTransport } from './httpTransport';
 import { createNodeImageResizer } from './imageResizer';
-import { createNodePreferenceStore, type NodePreferenceStore } from './preferenceStore';
+import { createNodePeerDiscovery, LOOPBACK_ADDRESS } from './peerDiscovery';
+import { createNodePreferenceStore } from './preferenceStore';
 import { createNodeSecretStore } from './secretStore';
 import { createNodeSqlDriver } from './sqlDriver';
 import { createNodeZipArchive } from './zipArchive';
@@ -16,26 +19,31 @@ export interface NodeAdapters extends Pick<
   PlatformAdapters,
   | 'bundledAssets'
   | 'fileSystem'
+  | 'httpListener'
   | 'httpTransport'
   | 'imageResizer'
+  | 'peerDiscovery'
+  | 'preferenceStore'
   | 'secretStore'
   | 'sqlDriver'
   | 'zipArchive'
 > {
   httpRelay: HttpRelay;
-  preferenceStore: NodePreferenceStore;
 }
 
 /** The stand-ins that need Node. Jest calls them directly, and the preview over RPC. */
 export function createNodeAdapters(dataDirectory: string): NodeAdapters {
   mkdirSync(dataDirectory, { recursive: true });
   const resolvePath = createPathResolver(dataDirectory);
+  const httpTransport = createNodeHttpTransport(resolvePath);
   return {
     bundledAssets: nodeBundledAssets,
     fileSystem: createNodeFileSystem(resolvePath),
-    httpRelay: createHttpRelay(),
-    httpTransport: nodeHttpTransport,
+    httpListener: createHttpListener({ createServer }, LOOPBACK_ADDRESS),
+    httpRelay: createHttpRelay(httpTransport),
+    httpTransport,
     imageResizer: createNodeImageResizer(resolvePath),
+    peerDiscovery: createNodePeerDiscovery(),
     preferenceStore: createNodePreferenceStore(resolvePath),
     secretStore: createNodeSecretStore(createNodeFileSystem(resolvePath)),
     sqlDriver: createNodeSqlDriver(resolvePath),

@@ -4,11 +4,7 @@ import type { PreferenceStore } from '@platform/preferenceStore';
 
 import type { PathResolver } from './fileSystem';
 
-export interface NodePreferenceStore extends PreferenceStore {
-  getAllValues(): Record<string, string>;
-}
-
-export function createNodePreferenceStore(resolvePath: PathResolver): NodePreferenceStore {
+export function createNodePreferenceStore(resolvePath: PathResolver): PreferenceStore {
   const filePath = resolvePath('preferences.json');
 
   function getAllValues(): Record<string, string> {

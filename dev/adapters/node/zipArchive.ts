@@ -1,4 +1,9 @@
+import { createWriteStream } from 'node:fs';
+import { basename } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
 import StreamZip, { type StreamZipAsync } from 'node-stream-zip';
+import { ZipFile } from 'yazl';
 
 import type { ZipArchive } from '@platform/zipArchive';
 
@@ -20,6 +25,17 @@ export function createNodeZipArchive(resolvePath: PathResolver): ZipArchive {
   }
 
   return {
+    async createArchive(archivePath, filePaths, { isCompressed }) {
+      const output = createWriteStream(await createParentDirectory(resolvePath(archivePath)));
+      const archive = new ZipFile();
+      archive.on('error', error => output.destroy(error));
+      for (const path of filePaths) {
+        archive.addFile(resolvePath(path), basename(path), { compress: isCompressed });
+      }
+      archive.end();
+      await pipeline(archive.outputStream, output);
+    },
+
     listEntries: archivePath =>
       runWithArchive(archivePath, async archive =>
         Object.values(await archive.entries())

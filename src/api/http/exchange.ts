@@ -8,7 +8,7 @@ export interface Exchange extends TransportResponse {
   closeExchange(): void;
 }
 
-/** Sends `request`. The wait for the headers, and each wait for a chunk, has `timeoutMs`. */
+/** Sends `request`. Each wait for upload progress, for the headers or for a chunk has `timeoutMs`. */
 export async function openExchange(
   transport: HttpTransport,
   request: TransportRequest,
@@ -16,18 +16,24 @@ export async function openExchange(
   signal: AbortSignal | undefined,
 ): Promise<Exchange> {
   const abortController = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let hasTimedOut = false;
 
   function closeExchange(): void {
     signal?.removeEventListener('abort', closeExchange);
     abortController.abort();
   }
 
-  async function awaitTransport<Result>(promise: Promise<Result>): Promise<Result> {
-    let hasTimedOut = false;
-    const timer = setTimeout(() => {
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
       hasTimedOut = true;
       closeExchange();
     }, timeoutMs);
+  }
+
+  async function awaitTransport<Result>(promise: Promise<Result>): Promise<Result> {
+    restartTimer();
     try {
       return await promise;
     } catch (cause) {
@@ -47,6 +53,8 @@ export async function openExchange(
   if (signal?.aborted) {
     closeExchange();
   }
-  const response = await awaitTransport(transport.sendRequest(request, abortController.signal));
+  const response = await awaitTransport(
+    transport.sendRequest(request, abortController.signal, restartTimer),
+  );
   return { ...response, readChunk: () => awaitTransport(response.readChunk()), closeExchange };
 }

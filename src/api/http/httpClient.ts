@@ -5,7 +5,8 @@ import { createStatusError, HttpError } from './httpError';
 import { createHttpResponse, type HttpResponse } from './httpResponse';
 
 /** Why the app contacts a host. It is stored in the network log. */
-export type RequestPurpose = 'metadata';
+export type RequestPurpose =
+  'hardcover' | 'nearby' | 'metadata' | 'languagePack' | 'assistant' | 'sync';
 
 export interface HttpRequest {
   url: string;
@@ -15,6 +16,8 @@ export interface HttpRequest {
   /** By lowercase name. They follow redirects, so a secret belongs in `credentials`. */
   headers?: Record<string, string>;
   body?: string;
+  /** The `FileSystem` path of a file to stream as the body of a PUT, in place of `body`. */
+  bodyPath?: string;
   /** `authorization` is sent only to `origin`, whatever `url` is and wherever it redirects. */
   credentials?: { origin: string; authorization: string };
   /** Statuses besides 2xx that the caller handles. Any other rejects with an `HttpError`. */
@@ -50,9 +53,12 @@ function parseHttpUrl(url: string, baseUrl?: string): URL {
 function redirectRequest(request: HttpRequest, status: number, location: string): HttpRequest {
   const target = parseHttpUrl(location, request.url);
   if (status === SEE_OTHER_STATUS) {
-    return { ...request, url: target.href, method: 'GET', body: undefined };
+    return { ...request, url: target.href, method: 'GET', body: undefined, bodyPath: undefined };
   }
-  if (request.body !== undefined && target.origin !== new URL(request.url).origin) {
+  if (
+    (request.body ?? request.bodyPath) !== undefined &&
+    target.origin !== new URL(request.url).origin
+  ) {
     throw new HttpError(
       'unexpected-response',
       `A request with a body was redirected to ${target.origin}`,
@@ -82,7 +88,7 @@ export function createHttpClient(
     await logRequest(host, request.purpose);
     const exchange = await openExchange(
       httpTransport,
-      { url, method, headers, body },
+      { url, method, headers, body, bodyPath: request.bodyPath },
       timeoutMs,
       signal,
     );

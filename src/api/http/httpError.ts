@@ -9,6 +9,8 @@ export type HttpErrorCode =
   | 'unauthorized'
   | 'not-found'
   | 'rate-limited'
+  | 'upload-size-limit'
+  | 'server-full'
   | 'server-error'
   | 'unexpected-response';
 
@@ -29,7 +31,9 @@ const ERROR_CODES_BY_STATUS: Record<number, HttpErrorCode | undefined> = {
   404: 'not-found',
   408: 'timeout',
   410: 'not-found',
+  413: 'upload-size-limit',
   429: 'rate-limited',
+  507: 'server-full',
 };
 
 export function createStatusError(status: number): HttpError {

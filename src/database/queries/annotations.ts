@@ -208,3 +208,12 @@ export function tombstoneAnnotation(context: QueryContext, annotationId: string)
 export function tombstoneBookAnnotations(context: QueryContext, bookId: string): Promise<void> {
   return tombstoneAnnotations(context, eq(annotations.bookId, bookId));
 }
+
+export async function hasLiveAnnotation({ orm }: QueryContext, bookId: string): Promise<boolean> {
+  const rows = await orm
+    .select({ id: annotations.id })
+    .from(annotations)
+    .where(and(eq(annotations.bookId, bookId), isNull(annotations.deletedAt)))
+    .limit(1);
+  return rows.length > 0;
+}

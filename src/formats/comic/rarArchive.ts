@@ -12,7 +12,7 @@ import { BookOpenError } from '../bookOpenError';
 import type { ParserDependencies } from '../bookParser';
 import { assertWithinLimit, MAX_DOCUMENT_SIZE_BYTES } from '../limits';
 
-interface RarArchive extends ZipArchive {
+interface RarArchive extends Omit<ZipArchive, 'createArchive'> {
   loadListing(archivePath: string): Promise<RarListing>;
 }
 

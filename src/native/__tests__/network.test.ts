@@ -1,4 +1,5 @@
 import { fetch } from 'expo/fetch';
+import { File } from 'expo-file-system';
 import { getNetworkStateAsync } from 'expo-network';
 
 import { httpTransport, networkState } from '../network';
@@ -10,13 +11,11 @@ beforeEach(() => {
     .fn()
     .mockResolvedValueOnce({ value: Uint8Array.of(7) })
     .mockResolvedValue({ done: true });
-  jest
-    .mocked(fetch)
-    .mockResolvedValue({
-      status: 200,
-      headers: new Headers({ ETag: 'a' }),
-      body: { getReader: () => ({ read }) },
-    });
+  jest.mocked(fetch).mockResolvedValue({
+    status: 200,
+    headers: new Headers({ ETag: 'a' }),
+    body: { getReader: () => ({ read }) },
+  });
 });
 
 it('sends no cookies and follows no redirect', async () => {
@@ -49,4 +48,27 @@ it('is online on a network without internet access', async () => {
     .mockResolvedValue({ isConnected: true, isInternetReachable: false });
 
   expect(await networkState.isOnline()).toBe(true);
+});
+
+it('streams a file body through a foreground upload', async () => {
+  const upload = jest.fn(async () => ({ status: 507, headers: {}, body: '' }));
+  File.prototype.upload = upload;
+
+  const request = { ...REQUEST, method: 'PUT', bodyPath: 'temporary/upload.zip' };
+  const response = await httpTransport.sendRequest(request, new AbortController().signal);
+
+  expect(response.status).toBe(507);
+  expect(upload).toHaveBeenCalledWith(
+    REQUEST.url,
+    expect.objectContaining({ httpMethod: 'PUT', sessionType: 'foreground' }),
+  );
+});
+
+it.each([
+  ['WIFI', true],
+  ['CELLULAR', false],
+])('reports network type %s as isOnWifi %s', async (type, expected) => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true, type });
+
+  expect(await networkState.isOnWifi()).toBe(expected);
 });

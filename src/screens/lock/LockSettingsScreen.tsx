@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
@@ -21,6 +22,7 @@ import { useBiometricKind } from './hooks/useBiometricKind';
 type LockChange = CredentialKind | 'remove' | 'toggleBiometric';
 
 export function LockSettingsScreen(): ReactElement {
+  const navigation = useNavigation();
   const { appLock } = useServices();
   const record = useStore(appLock.store, state => state.record);
   const biometricKind = useBiometricKind();
@@ -41,6 +43,11 @@ export function LockSettingsScreen(): ReactElement {
   });
   const requestChange = (change: LockChange): void =>
     record ? setUnverifiedChange(change) : applyChange(change);
+
+  function openBackupScreen(): void {
+    setNewKind(null);
+    navigation.navigate('Backup');
+  }
 
   return (
     <Screen>
@@ -90,7 +97,13 @@ export function LockSettingsScreen(): ReactElement {
           onDismiss={() => setUnverifiedChange(null)}
         />
       )}
-      {newKind && <SetCredentialDialog kind={newKind} onDismiss={() => setNewKind(null)} />}
+      {newKind && (
+        <SetCredentialDialog
+          kind={newKind}
+          onBackUp={openBackupScreen}
+          onDismiss={() => setNewKind(null)}
+        />
+      )}
     </Screen>
   );
 }

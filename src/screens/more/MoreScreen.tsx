@@ -11,8 +11,12 @@ import { SPACING } from '@theme/tokens';
 
 import { AppearanceRow } from './components/AppearanceRow';
 import { AppLockRow } from './components/AppLockRow';
+import { BackupRow } from './components/BackupRow';
+import { HardcoverRow } from './components/HardcoverRow';
+import { LanguageRows } from './components/LanguageRows';
 import { PrivacyRow } from './components/PrivacyRow';
 import { ReadingGoalRow } from './components/ReadingGoalRow';
+import { SyncRow } from './components/SyncRow';
 import { Wordmark } from './components/Wordmark';
 
 export function MoreScreen(): ReactElement {
@@ -21,12 +25,23 @@ export function MoreScreen(): ReactElement {
     <Screen hasBottomBar>
       <ScrollView contentContainerStyle={styles.content}>
         <Wordmark caption={getMessage('more.tagline')} />
+        <ListRow
+          icon="access-point"
+          tone="accent"
+          title={getMessage('nearby.title')}
+          description={getMessage('nearby.summary')}
+          onPress={() => navigation.navigate('Nearby')}
+        />
         <TasksRow />
 
         <SectionHeading>{getMessage('more.settings')}</SectionHeading>
         <AppearanceRow />
         <ReadingGoalRow />
+        <LanguageRows />
         <AppLockRow />
+        <BackupRow />
+        <SyncRow />
+        <HardcoverRow />
 
         <SectionHeading>{getMessage('common.appName')}</SectionHeading>
         <PrivacyRow />

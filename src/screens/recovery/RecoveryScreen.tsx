@@ -6,6 +6,9 @@ import { EmptyState } from '@components/EmptyState';
 import { ErrorState } from '@components/ErrorState';
 import { ScreenSurface } from '@components/Screen';
 import { DatabaseVersionError } from '@database/applyMigrations';
+import { useEnvironment } from '@hooks/useServices';
+import { useRestoreFlow } from '@screens/backup/hooks/useRestoreFlow';
+import { recoverFromBackup } from '@services/backup/restoreBackup';
 import { getMessage } from '@strings/messages';
 
 interface RecoveryScreenProps {
@@ -17,6 +20,10 @@ interface RecoveryScreenProps {
 /** Shown in place of the app when the database does not open. */
 export function RecoveryScreen({ error, onRetry, onRebuild }: RecoveryScreenProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+  const environment = useEnvironment();
+  const restoreFlow = useRestoreFlow((backup, task) =>
+    recoverFromBackup(backup, task, environment),
+  );
 
   if (error instanceof DatabaseVersionError) {
     return (
@@ -36,8 +43,10 @@ export function RecoveryScreen({ error, onRetry, onRebuild }: RecoveryScreenProp
         message={getMessage('recovery.damagedMessage')}
         onRetry={onRetry}
       >
+        <Button label={getMessage('backup.restore')} onPress={restoreFlow.pickBackup} />
         <Button label={getMessage('recovery.rebuild')} onPress={() => setIsConfirming(true)} />
       </ErrorState>
+      {restoreFlow.dialog}
       {isConfirming && (
         <ConfirmDialog
           title={getMessage('recovery.rebuildTitle')}

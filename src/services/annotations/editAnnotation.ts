@@ -1,4 +1,4 @@
-import type { Database } from '@database/database';
+import type { Database, QueryContext } from '@database/database';
 import {
   insertAnnotation,
   tombstoneAnnotation,
@@ -31,12 +31,12 @@ export async function setHighlightColor(
 
 /** Blank `noteText` removes the note. It runs on every keystroke, so it does not notify `DataChanges`. */
 export function saveNote(
-  database: Database,
-  highlight: Annotation,
+  context: QueryContext,
+  highlight: Pick<Annotation, 'id' | 'text'>,
   noteText: string,
 ): Promise<void> {
   const note = noteText.trim() || null;
-  return updateAnnotation(database, highlight.id, {
+  return updateAnnotation(context, highlight.id, {
     note,
     type: note ? 'note' : 'highlight',
     searchText: buildSearchText(highlight.text, note),

@@ -17,16 +17,27 @@ export const TEMPORARY_DIRECTORY = 'temporary';
 export const CONTENT_DIRECTORY = 'content';
 export const ASSETS_DIRECTORY = `${CONTENT_DIRECTORY}/assets`;
 export const BOOKS_DIRECTORY = `${CONTENT_DIRECTORY}/books`;
+export const COVERS_DIRECTORY = `${CONTENT_DIRECTORY}/covers`;
 export const CACHE_ROOT_DIRECTORY = `${CONTENT_DIRECTORY}/cache`;
 export const CACHE_DIRECTORY = `${CACHE_ROOT_DIRECTORY}/${CACHE_VERSION}`;
 
 export const DAMAGED_DATABASES_DIRECTORY = 'damaged-databases';
+
+export const LANGUAGE_PACKS_DIRECTORY = 'language-packs';
+export const MODELS_DIRECTORY = 'models';
+
+/** A verified backup that replaces the library at the next launch. */
+export const PENDING_RESTORE_DIRECTORY = 'pending-restore';
 
 /** Every top-level directory that the services write. A wipe deletes these. */
 export const USER_DATA_DIRECTORIES = [
   CONTENT_DIRECTORY,
   DAMAGED_DATABASES_DIRECTORY,
   DATABASE_DIRECTORY,
+  LANGUAGE_PACKS_DIRECTORY,
+  MODELS_DIRECTORY,
+  PASSAGE_INDEX_DIRECTORY,
+  PENDING_RESTORE_DIRECTORY,
   TEMPORARY_DIRECTORY,
 ];
 
@@ -35,7 +46,7 @@ export function getBookFilePath(sha256: string, format: BookFormat): string {
 }
 
 export function getCoverPath(sha256: string): string {
-  return `${CONTENT_DIRECTORY}/covers/${sha256}.jpg`;
+  return `${COVERS_DIRECTORY}/${sha256}.jpg`;
 }
 
 export function getBookCacheDirectory(sha256: string): string {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { BookCover } from '@components/BookCover';
+import { CloudMark } from '@components/CloudMark';
 import { Icon } from '@components/Icon';
 import { ProgressBar } from '@components/ProgressBar';
 import { SecondaryText } from '@components/Typography';
@@ -39,6 +40,7 @@ export function BookGridItem({
             <Icon name="check" size={14} color={colors.onPrimary} />
           </View>
         )}
+        {!isSeries && <CloudMark filePath={book.filePath} />}
         {isSelected && <SelectionMark />}
       </BookCover>
       <ProgressBar progress={book.progress} style={[styles.progress, isSeries && styles.hidden]} />

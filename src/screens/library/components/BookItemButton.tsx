@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 
 import { Touchable } from '@components/Touchable';
+import { useIsFileMissing } from '@hooks/useSync';
+import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 
 import { describeBookItem, type BookItemProps } from './describeBookItem';
@@ -19,11 +21,13 @@ export function BookItemButton({
   ...props
 }: BookItemButtonProps): ReactElement {
   const { colors } = useAppTheme();
+  const isMissing = useIsFileMissing(book.filePath);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={describeBookItem(book).accessibleLabel}
+      accessibilityHint={isMissing ? getMessage('sync.book.remoteHint') : undefined}
       style={[style, isSelected && { backgroundColor: colors.secondaryContainer }]}
       {...props}
     />

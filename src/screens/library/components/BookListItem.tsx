@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { BookCover } from '@components/BookCover';
+import { CloudMark } from '@components/CloudMark';
 import { ProgressBar } from '@components/ProgressBar';
 import { SecondaryText } from '@components/Typography';
 import { formatPercent } from '@strings/formatting';
@@ -29,6 +30,7 @@ export function BookListItem({ children, ...props }: BookListItemProps): ReactEl
     <View style={styles.row}>
       <BookItemButton {...props} style={[styles.row, styles.book]}>
         <BookCover book={book} width={56}>
+          {!isSeries && <CloudMark filePath={book.filePath} />}
           {isSelected && <SelectionMark />}
         </BookCover>
         <View style={styles.fill}>

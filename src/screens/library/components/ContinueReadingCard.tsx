@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { BookCover } from '@components/BookCover';
+import { CloudMark } from '@components/CloudMark';
 import { IconAction } from '@components/IconAction';
 import { ProgressBar } from '@components/ProgressBar';
 import { Touchable } from '@components/Touchable';
@@ -44,7 +45,9 @@ export function ContinueReadingCard({ book }: { book: Book }): ReactElement {
         onPress={() => navigation.navigate('Reader', { bookId: book.id })}
         style={styles.book}
       >
-        <BookCover book={book} width={56} />
+        <BookCover book={book} width={56}>
+          <CloudMark filePath={book.filePath} />
+        </BookCover>
         <View style={styles.text}>
           <Text variant="labelMedium" style={{ color: colors.primary }}>
             {getMessage('library.continueReading')}

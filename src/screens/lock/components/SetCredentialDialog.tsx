@@ -16,10 +16,15 @@ import { getCredentialInputProps } from './CredentialForm';
 
 interface SetCredentialDialogProps {
   kind: CredentialKind;
+  onBackUp(): void;
   onDismiss(): void;
 }
 
-export function SetCredentialDialog({ kind, onDismiss }: SetCredentialDialogProps): ReactElement {
+export function SetCredentialDialog({
+  kind,
+  onBackUp,
+  onDismiss,
+}: SetCredentialDialogProps): ReactElement {
   const { appLock } = useServices();
   const schema = z
     .object({
@@ -62,6 +67,12 @@ export function SetCredentialDialog({ kind, onDismiss }: SetCredentialDialogProp
       }
     >
       <SecondaryText>{getMessage('lock.warning')}</SecondaryText>
+      <Button
+        variant="tonal"
+        icon="archive-outline"
+        label={getMessage('backup.offer')}
+        onPress={onBackUp}
+      />
       <FormField
         {...inputProps}
         autoFocus

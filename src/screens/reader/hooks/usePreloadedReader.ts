@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { getBookKind } from '@formats/bookFormat';
 import { useRecentBooksQuery } from '@hooks/useBooks';
 import { useServices } from '@hooks/useServices';
+import { useIsFileMissing } from '@hooks/useSync';
 import type { RootScreenProps } from '@navigators/routes';
 import { isTaskActive } from '@services/tasks/taskQueue';
 
@@ -22,7 +23,9 @@ export function usePreloadedReader(): void {
     tasks.some(task => task.kind === 'import' && isTaskActive(task)),
   );
   const book = useRecentBooksQuery({}, 1).data?.[0];
-  const bookId = book && getBookKind(book.format) === 'text' && !isImporting ? book.id : null;
+  const isStored = useIsFileMissing(book?.filePath) === false;
+  const bookId =
+    book && getBookKind(book.format) === 'text' && isStored && !isImporting ? book.id : null;
   const revision = JSON.stringify([bookId, book?.updatedAt, book?.locator]);
 
   useEffect(() => {

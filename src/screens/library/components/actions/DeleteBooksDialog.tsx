@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@components/ConfirmDialog';
 import { useServiceMutation } from '@hooks/useServiceMutation';
 import { useServices } from '@hooks/useServices';
+import { useIsSyncEnabled } from '@hooks/useSync';
 import { countBookAnnotations, deleteBooks } from '@services/library/deleteBooks';
 import { getMessage } from '@strings/messages';
 
@@ -16,6 +17,7 @@ export function DeleteBooksDialog({
   onDismiss,
 }: BookActionProps): ReactElement | null {
   const { database } = useServices();
+  const isSyncEnabled = useIsSyncEnabled();
   const deletion = useServiceMutation(deleteBooks);
   const countQuery = useQuery({
     queryKey: ['annotations', 'countByBooks', bookIds],
@@ -31,6 +33,7 @@ export function DeleteBooksDialog({
       ? getMessage('library.deleteBookMessage', { title: book.title })
       : getMessage('library.deleteSelectionMessage', { count: bookIds.length }),
     countQuery.isSuccess && getMessage('library.deleteNoteCount', { count: countQuery.data }),
+    isSyncEnabled && getMessage('sync.deleteWarning'),
   ];
   return (
     <ConfirmDialog

@@ -1,0 +1,43 @@
+export const backup = {
+  title: 'Backup and restore',
+  never: 'No backup yet',
+  last: 'Last backup %{time}',
+  intro:
+    'A backup is one file with your books, notes, cards, statistics and settings. It holds no passwords and isn’t encrypted, so keep it somewhere private.',
+  createHeading: 'Back up',
+  save: 'Save a backup',
+  saveDescription: 'To a folder of your choice',
+  share: 'Share a backup',
+  shareDescription: 'Send it to another app or device',
+  created: 'Backup created',
+  creatingTitle: 'Backing up',
+  openingTitle: 'Opening the backup',
+  restoringTitle: 'Restoring',
+  offer: 'Back up first',
+  taskSubject: 'Your library',
+  incompleteTitle: 'Some books are left out',
+  missingBooks: {
+    one: 'The backup has your notes for this book, but not its file: %{titles}',
+    other: 'The backup has your notes for these %{count} books, but not their files: %{titles}',
+  },
+  restoreHeading: 'Restore',
+  restore: 'Restore from a backup',
+  restoreDescription: 'You’ll see what it holds before anything changes',
+  confirmTitle: 'Restore this backup?',
+  confirmMessage:
+    'It replaces the library and settings on this phone, and Deckle restarts. This can’t be undone.',
+  confirmSyncMessage: 'Anything added and synced since this backup comes back with the next sync.',
+  confirm: 'Restore',
+  annotationCount: {
+    one: '1 highlight, note or bookmark',
+    other: '%{count} highlights, notes and bookmarks',
+  },
+  flashcardCount: { one: '1 flashcard', other: '%{count} flashcards' },
+  steps: {
+    preparing: 'Getting ready',
+    downloading: 'Downloading synced books',
+    reading: 'Reading your library',
+    writing: 'Writing the backup',
+    verifying: 'Checking the backup',
+  },
+};
