@@ -5,6 +5,7 @@ import { range } from 'lodash-es';
 
 import { SYNTHETIC_PACK_PATHS } from '@dev/standInServers/packRegistry';
 import { createTestEpub } from '@test/books';
+import { createPdfFromLines } from '@test/pdfs';
 
 import { expect, test } from './support/fixtures';
 import { launchWithSpanishPack, STORY_BOOK } from './support/language';
@@ -72,6 +73,25 @@ test("a word's card holds its translation, definition and sentence", async ({
         context: 'The cat reads a book.',
       },
     ]);
+});
+
+test('Define, Translate and Ask work on a PDF page', async ({ app, page, pdf, reader }) => {
+  await launchWithSpanishPack(app);
+  await pdf.importAndOpen(
+    await createPdfFromLines([
+      ['Then Inga said that the cat was asleep.'],
+      ['Then Magnus said no.'],
+    ]),
+  );
+  await pdf.selectWords('cat', 'cat');
+  await app.tapButton('Define');
+  await expect(page.getByRole('dialog')).toContainText(/gato.*feline mammal/);
+  await reader.closePanel();
+
+  await pdf.selectWords('cat', 'cat');
+  await app.tapButton('Ask');
+  await app.tapButton('Characters');
+  await expect(app.getButton(/^Chat with [A-Z]/)).toHaveAccessibleName('Chat with Inga');
 });
 
 test('a word of a French book goes to Translate', async ({ app, reader }) => {

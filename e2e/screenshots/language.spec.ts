@@ -14,7 +14,9 @@ test('dictionary, translation and interlinear text', async ({ app, page, reader 
   await app.tapButton('Define');
   await expect(app.getButton('Save as card')).toBeEnabled();
   await captureScreen(page, 'language-define');
-  await app.tapControl('tab', 'Translate');
+  await reader.closePanel();
+  await openSelectionMenu(reader, 'The boat', 'flour');
+  await app.tapButton('Translate');
   await captureScreen(page, 'language-translate');
   await reader.closePanel();
   await reader.tapTool('Interlinear');

@@ -8,6 +8,7 @@ import { START_LOCATOR } from '@formats/locator';
 import { createServices } from '@services/createServices';
 import { createReaderController } from '@services/reading/readerController';
 import { attachReaderPage, createReaderHostFunctions } from '@services/reading/readerPageHost';
+import { listSentenceRanges } from '@services/text/sentenceRanges';
 import { createNumberedChapters, createTestEpub } from '@test/books';
 
 import type { BrowserEngine } from './browserEngine';
@@ -66,7 +67,7 @@ export function describeReaderPage(launchEngine: () => Promise<BrowserEngine>) {
   });
   test.afterEach(() => opened.closePage());
 
-  test('the reader page shows each word once, unclipped', async () => {
+  async function expectEachWordOnce() {
     const screens = [await readScreen()];
     while (!getState().location.isAtBookEnd) {
       const { location, viewer } = getState();
@@ -80,6 +81,27 @@ export function describeReaderPage(launchEngine: () => Promise<BrowserEngine>) {
       .match(/\w+/g);
     expect(screens.flatMap(screen => screen.text.match(/\w+/g))).toEqual(expectedWords);
     expect(screens.map(screen => screen.clippedText).join('')).toBe('');
+  }
+
+  test('the reader page shows each word once, unclipped', expectEachWordOnce);
+
+  test('the reader page shows each word once beside translations', async () => {
+    const { publication, store } = opened.reader;
+    const texts = await publication.loadSectionTexts();
+    const translation = 'palabra '.repeat(30);
+    store.setState({
+      loadInterlinearSentences: async (sectionIndex, range) =>
+        listSentenceRanges(texts[sectionIndex], range, 'en').map(sentence => ({
+          ...sentence,
+          translation,
+        })),
+    });
+    const { location, viewer } = getState();
+    const interlinear = { layout: 'sideBySide', revision: 1 };
+    viewer.applySettings({ ...SETTINGS, layout: { ...SETTINGS.layout, interlinear } });
+    await expect.poll(() => getState().location).not.toBe(location);
+
+    await expectEachWordOnce();
   });
 
   test("the reader page loads its font and the book's image", async () => {

@@ -3,7 +3,7 @@ export const assistant = {
   ask: 'Ask',
   onDevice: 'On this device',
   sendsTo: 'Sends text to %{host}',
-  knowsUpTo: 'knows the book up to this page',
+  knowsUpTo: 'reads up to this page',
   chips: {
     explain: 'Explain',
     summarize: 'Summarize',

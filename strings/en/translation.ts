@@ -4,6 +4,7 @@ export const translation = {
   traditionalChinese: 'Chinese (Traditional)',
   source: 'Translate from',
   target: 'Translate into',
+  empty: 'No translation was found. Check the languages, or select the whole sentence.',
   downloadPack: 'Download pack',
   offer: '%{pack} is a download of about %{size} from %{host}. After that it works offline.',
   offline: 'Language pack needed — connect to download',

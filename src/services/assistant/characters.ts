@@ -3,12 +3,12 @@ import { maxBy, sortBy, sumBy } from 'lodash-es';
 import type { BookCharacter } from '@database/tables/assistantMessages';
 import { compareLocators, type Locator } from '@formats/locator';
 
-import { FEMININE_TITLES, NON_NAME_WORDS, PERSON_VERBS, TITLES } from './nameVocabulary';
+import { SPOUSE_TITLES, NON_NAME_WORDS, PERSON_VERBS, TITLES } from './nameVocabulary';
 import { createCheckpoint } from '../tasks/cancellation';
 
 interface Candidate extends BookCharacter {
   mentionCount: number;
-  /** The mentions that have a title or stand beside a verb of speech. */
+  /** The mentions that have a title, stand beside a verb of speech or are vocatives. */
   evidenceCount: number;
 }
 
@@ -39,6 +39,13 @@ function isBesidePersonVerb(text: string, startOffset: number, endOffset: number
   );
 }
 
+/** Matches a name that ends a speech, as in “Come here, Jane.” */
+function isVocative(text: string, startOffset: number, endOffset: number): boolean {
+  return (
+    text.endsWith(', ', startOffset) && /^[,.!?][”’"]/.test(text.slice(endOffset, endOffset + 2))
+  );
+}
+
 /** Drops the ordinary words that precede a name at the start of a sentence. */
 function parseMention(
   text: string,
@@ -57,7 +64,10 @@ function parseMention(
   const name = nameWords.join(' ');
   const endOffset = start.offset + phrase.length;
   const locator = { sectionIndex: start.sectionIndex, offset: endOffset - name.length };
-  const hasEvidence = isTitle(nameWords[0]) || isBesidePersonVerb(text, locator.offset, endOffset);
+  const hasEvidence =
+    isTitle(nameWords[0]) ||
+    isBesidePersonVerb(text, locator.offset, endOffset) ||
+    isVocative(text, locator.offset, endOffset);
   return {
     name,
     firstMention: locator,
@@ -81,7 +91,7 @@ function mergeCandidates(first: Candidate, second: Candidate): Candidate {
 /** Returns "Darcy" for "Mr. Darcy", and "Jane" for "Jane Eyre". */
 function getShortName(name: string): string | null {
   const firstWord = getFirstWord(name);
-  if (firstWord === name || FEMININE_TITLES.has(firstWord)) {
+  if (firstWord === name || SPOUSE_TITLES.has(firstWord)) {
     return null;
   }
   return TITLES.has(firstWord) ? name.slice(name.indexOf(' ') + 1) : firstWord;

@@ -2,14 +2,16 @@ function createWordSet(words: string): Set<string> {
   return new Set(words.split(/\s+/));
 }
 
-/** With one of these, a surname denotes another person than it does alone. */
-export const FEMININE_TITLES = createWordSet(`Mrs Ms Miss Lady Madam Madame Mademoiselle Mme Mlle
-  Aunt Countess Princess Duchess Queen Frau Señora Doña Signora`);
+/** With one of these, a surname denotes the wife of the person whom it denotes alone. */
+export const SPOUSE_TITLES = createWordSet(
+  'Mrs Lady Madame Mme Countess Duchess Frau Señora Signora',
+);
 
 export const TITLES = new Set([
-  ...FEMININE_TITLES,
+  ...SPOUSE_TITLES,
   ...createWordSet(`Mr Dr Doctor Professor Sir Lord Captain Colonel Major General Lieutenant
-    Sergeant Inspector Count Prince Duke King Baron Uncle Reverend Monsieur Herr Señor Don Signor`),
+    Sergeant Inspector Count Prince Duke King Baron Uncle Reverend Monsieur Herr Señor Don Signor
+    Ms Miss Madam Mademoiselle Mlle Aunt Princess Queen Doña Father Sister`),
 ]);
 
 /** Verbs whose subject is almost always a person. */

@@ -40,8 +40,13 @@ export function detectLanguage(text: string): string | null {
   return TWO_LETTER_CODES[code] ?? null;
 }
 
+export function isLanguageDeclared(languageTag: string | null): languageTag is string {
+  return !!languageTag && languageTag.toLowerCase() !== 'und';
+}
+
 /** Returns the language that a book declares, or else the one that `sampleText` is written in. */
 export function resolveLanguage(declaredLanguage: string | null, sampleText: string): string {
-  const isDeclared = !!declaredLanguage && declaredLanguage.toLowerCase() !== 'und';
-  return isDeclared ? declaredLanguage : (detectLanguage(sampleText) ?? DEFAULT_LANGUAGE);
+  return isLanguageDeclared(declaredLanguage)
+    ? declaredLanguage
+    : (detectLanguage(sampleText) ?? DEFAULT_LANGUAGE);
 }

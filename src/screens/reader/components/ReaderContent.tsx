@@ -14,7 +14,6 @@ import { BottomDock } from './chrome/BottomDock';
 import { TopBar } from './chrome/TopBar';
 import { BrightnessSwipe } from './comfort/BrightnessSwipe';
 import { DeviceSettings } from './comfort/DeviceSettings';
-import { useInterlinear } from './language/useInterlinear';
 import { useTapToDefine } from './language/useTapToDefine';
 import { ContentsDrawer } from './navigation/ContentsDrawer';
 import { PageSkeleton } from './PageSkeleton';
@@ -51,7 +50,6 @@ function ReaderLayers(): ReactElement {
   const isSearchOpen = useReaderState(state => state.isSearchOpen);
   useReaderLifecycle();
   useReadingSession();
-  useInterlinear();
   useTapToDefine();
 
   return (

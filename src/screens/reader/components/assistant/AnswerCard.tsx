@@ -6,7 +6,13 @@ import { RADIUS, SPACING } from '@theme/tokens';
 
 export function AnswerCard({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
-  return <View style={[styles.card, { backgroundColor: colors.surface }]}>{children}</View>;
+  return (
+    <View
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.surfaceVariant }]}
+    >
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -14,6 +20,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
 });

@@ -15,19 +15,19 @@ import { SPACING } from '@theme/tokens';
 
 import { MissingPacks } from './MissingPacks';
 import { useBookLanguages } from './useBookLanguages';
-import { useInterlinearToggle } from './useInterlinear';
+import { useInterlinearToggle } from './useInterlinearToggle';
 import { useReader, useReaderState } from '../../hooks/useReader';
 import { SegmentedRow } from '../display/SettingRows';
 
 export function InterlinearAction(): ReactElement {
-  const { openPanel, store } = useReader();
+  const { openPanel } = useReader();
   const { canTranslate } = useBookLanguages();
   const [isEnabled, setIsEnabled] = useInterlinearToggle();
+  const isActive = isEnabled && canTranslate;
 
   function toggleInterlinear(): void {
-    setIsEnabled(!isEnabled);
-    store.setState({ isChromeVisible: false });
-    if (!isEnabled && !canTranslate) {
+    setIsEnabled(!isActive);
+    if (!canTranslate) {
       openPanel({ name: 'interlinear' });
     }
   }
@@ -36,7 +36,7 @@ export function InterlinearAction(): ReactElement {
     <LabelledAction
       icon="translate"
       label={getMessage('translation.interlinear.title')}
-      isActive={isEnabled}
+      isActive={isActive}
       onPress={toggleInterlinear}
     />
   );
@@ -45,9 +45,9 @@ export function InterlinearAction(): ReactElement {
 export function InterlinearChip(): ReactElement | null {
   const { openPanel } = useReader();
   const { pair } = useBookLanguages();
-  const [isEnabled] = useInterlinearToggle();
-  const isMarginCovered = useReaderState(state => state.bottomObstruction > 0);
-  if (!isEnabled || isMarginCovered) {
+  const isActive = useReaderState(state => state.loadInterlinearSentences !== null);
+  const isChromeVisible = useReaderState(state => state.isChromeVisible);
+  if (!isActive || !isChromeVisible) {
     return null;
   }
   return (

@@ -14,8 +14,10 @@ import { useReader } from '../../hooks/useReader';
 
 const TABS = ['define', 'translate'] as const;
 
+type LookupTab = (typeof TABS)[number];
+
 interface LookupSheetProps {
-  initialTab: (typeof TABS)[number];
+  initialTab: LookupTab;
   selection: TextSelection;
 }
 
@@ -23,7 +25,8 @@ export function LookupSheet({ initialTab, selection }: LookupSheetProps): ReactE
   const { closePanel, setDecorations } = useReader();
   const { pair } = useBookLanguages();
   const { primary } = useAppTheme().colors;
-  const [tab, setTab] = useState(pair.source === DICTIONARY_LANGUAGE ? initialTab : 'translate');
+  const [chosenTab, setTab] = useState<LookupTab | null>(null);
+  const tab = chosenTab ?? (pair.source === DICTIONARY_LANGUAGE ? initialTab : 'translate');
 
   useEffect(() => {
     const style = { textColor: primary, underlineColor: primary };

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { InlineError } from '@components/InlineError';
 import { LanguagePairPicker } from '@components/LanguagePairPicker';
-import { Quotation } from '@components/Typography';
+import { Quotation, SecondaryText } from '@components/Typography';
 import type { TextSelection } from '@platform/viewer';
 import { describeError } from '@strings/describeError';
+import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { SPACING } from '@theme/tokens';
 
@@ -35,6 +36,7 @@ export function TranslateTab({ selection }: { selection: TextSelection }): React
         <MissingPacks packs={missingPacks} />
         {isFetching && <TextSkeleton />}
         {error && !isFetching && <InlineError {...describeError(error)} onRetry={refetch} />}
+        {translation === '' && <SecondaryText>{getMessage('translation.empty')}</SecondaryText>}
         {!!translation && (
           <Quotation selectable style={[styles.translation, { color: colors.primary }]}>
             {translation}

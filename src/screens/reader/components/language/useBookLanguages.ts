@@ -5,7 +5,7 @@ import { useInstalledPacksQuery } from '@hooks/useLanguagePacks';
 import { usePreferences } from '@hooks/usePreferences';
 import { LANGUAGE_PREFERENCES } from '@services/preferences/languagePreferences';
 import { getLocatorAtProgress } from '@services/publication/progress';
-import { resolveLanguage } from '@services/text/language';
+import { isLanguageDeclared, resolveLanguage } from '@services/text/language';
 import {
   chooseTargetLanguage,
   getTranslationLanguage,
@@ -37,13 +37,14 @@ export function useBookLanguages(): BookLanguages {
   const languageQuery = useQuery({
     queryKey: ['bookLanguage', book.id, book.language],
     queryFn: async () => resolveLanguage(book.language, await loadSampleText(publication)),
+    enabled: !isLanguageDeclared(book.language),
   });
 
   const source =
     sourceLanguagesByBookId[book.id] ??
     getTranslationLanguage(languageQuery.data ?? resolveLanguage(book.language, ''));
   const pair = { source, target: chooseTargetLanguage(source, targetLanguage, installedPacks) };
-  const isPending = arePacksPending || languageQuery.isPending;
+  const isPending = arePacksPending || languageQuery.isLoading;
   const missingPacks = isPending ? [] : listMissingPacks(pair, installedPacks);
 
   function changePair(changes: Partial<LanguagePair>): void {

@@ -9,13 +9,18 @@ import { getMessage } from '@strings/messages';
 
 import { PageFooter, PageHeader } from './PageMargins';
 import { usePageSettings } from './usePageSettings';
+import { useHasOpened } from '../../hooks/useHasOpened';
 import { useReader } from '../../hooks/useReader';
+import { InterlinearTranslator } from '../language/InterlinearTranslator';
+import { useInterlinearToggle } from '../language/useInterlinearToggle';
 
 /** Shows a publication's sections in the reader page. */
 export function TextViewer(): ReactElement {
   const { fileSystem } = useServices();
   const reader = useReader();
   const settings = usePageSettings();
+  const hasOpened = useHasOpened();
+  const [isInterlinear, setIsInterlinear] = useInterlinearToggle();
   const [connection, setConnection] = useState<{ page: ReaderPageFunctions } | null>(null);
 
   const attachPage = useEffectEvent((page: ReaderPageFunctions) =>
@@ -40,6 +45,9 @@ export function TextViewer(): ReactElement {
       />
       <PageHeader />
       <PageFooter />
+      {hasOpened && isInterlinear && (
+        <InterlinearTranslator onFailure={() => setIsInterlinear(false)} />
+      )}
     </>
   );
 }
