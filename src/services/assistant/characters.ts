@@ -108,15 +108,18 @@ function mergeAliases(candidatesByName: Map<string, Candidate>): void {
   const getMentionCount = (name: string): number => candidatesByName.get(name)?.mentionCount ?? 0;
   for (const [shortName, longNames] of longNamesByShortName) {
     const longName = maxBy(longNames, getMentionCount) ?? '';
+    const longMentionCount = sumBy(longNames, getMentionCount);
     const shortForm = candidatesByName.get(shortName);
     const longForm = candidatesByName.get(longName);
-    if (
-      shortForm &&
-      longForm &&
-      longForm.mentionCount >= MIN_ALIAS_SHARE * sumBy(longNames, getMentionCount)
-    ) {
+    if (shortForm && longForm && longForm.mentionCount >= MIN_ALIAS_SHARE * longMentionCount) {
       candidatesByName.set(shortName, mergeCandidates(shortForm, longForm));
       candidatesByName.delete(longName);
+    } else if (shortForm && shortForm.mentionCount > longMentionCount) {
+      // "Miss Lucy" shows that "Lucy" is a person, even if it is only one of her longer names.
+      shortForm.evidenceCount += sumBy(
+        longNames,
+        name => candidatesByName.get(name)?.evidenceCount ?? 0,
+      );
     }
   }
 }
