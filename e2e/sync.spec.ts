@@ -15,6 +15,9 @@ import {
 
 const BOOK_FILE = createTestEpub();
 
+// Most of these tests launch the app twice or more.
+test.slow();
+
 async function importBook(app: AppDriver) {
   await app.pickFiles([BOOK_FILE]);
   await expect(app.getBooks()).toHaveCount(1);

@@ -24,8 +24,8 @@ export function CloudMark({ filePath }: { filePath: string }): ReactElement | nu
 const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
-    top: SPACING.xs,
-    right: SPACING.xs,
+    bottom: SPACING.xs,
+    left: SPACING.xs,
     padding: SPACING.xs,
     borderRadius: RADIUS.pill,
   },

@@ -46,9 +46,11 @@ export const sync = {
     keepBoth: 'Keep both',
     copy: 'Copy',
     discard: 'Discard other',
+    discardTitle: 'Discard the other version?',
   },
   book: {
     downloading: 'Downloading · %{progress} of %{size}',
+    downloadFailed: 'Couldn’t download this book',
     downloadStarted: 'Downloading “%{title}”…',
     remoteHint: 'Downloads when opened',
     remove: 'Remove download',

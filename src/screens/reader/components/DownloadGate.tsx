@@ -61,7 +61,14 @@ function BookDownload({ book, onDownloaded }: { book: Book; onDownloaded(): void
   }, [isSuccess, onDownloaded]);
 
   if (isError) {
-    return <ErrorState {...describeError(error)} onRetry={refetch} />;
+    const { title, message } = describeError(error);
+    return (
+      <ErrorState
+        title={getMessage('sync.book.downloadFailed')}
+        message={`${title}. ${message}`}
+        onRetry={refetch}
+      />
+    );
   }
   const values = { progress: formatPercent(progress), size: prettyBytes(book.sizeBytes) };
   return (

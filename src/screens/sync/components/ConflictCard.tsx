@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Button } from '@components/Button';
+import { ConfirmDialog } from '@components/ConfirmDialog';
 import { Quotation, SecondaryText } from '@components/Typography';
 import type { NoteConflict } from '@database/queries/noteConflicts';
 import { useCopyText } from '@hooks/useCopyText';
@@ -14,6 +15,7 @@ import { RADIUS, SPACING } from '@theme/tokens';
 
 export function ConflictCard({ conflict, annotation }: NoteConflict): ReactElement {
   const { colors } = useAppTheme();
+  const [isConfirming, setIsConfirming] = useState(false);
   const copyText = useCopyText();
   const { mutate: resolveConflict } = useServiceMutation(resolveNoteConflict);
   const versions = [
@@ -37,7 +39,7 @@ export function ConflictCard({ conflict, annotation }: NoteConflict): ReactEleme
         <Button
           label={getMessage('sync.conflicts.discard')}
           color={colors.error}
-          onPress={() => resolveConflict({ conflictId: conflict.id, resolution: 'discard' })}
+          onPress={() => setIsConfirming(true)}
         />
         {annotation ? (
           <Button
@@ -53,6 +55,16 @@ export function ConflictCard({ conflict, annotation }: NoteConflict): ReactEleme
           />
         )}
       </View>
+      {isConfirming && (
+        <ConfirmDialog
+          title={getMessage('sync.conflicts.discardTitle')}
+          message={getMessage('sync.deleteWarning')}
+          confirmLabel={getMessage('editor.discard')}
+          isDestructive
+          onConfirm={() => resolveConflict({ conflictId: conflict.id, resolution: 'discard' })}
+          onDismiss={() => setIsConfirming(false)}
+        />
+      )}
     </View>
   );
 }
