@@ -4,6 +4,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { LibraryDriver } from './LibraryDriver';
+import { PdfDriver } from './PdfDriver';
 import { ReaderDriver } from './ReaderDriver';
 
 interface Fixtures {
@@ -12,6 +13,7 @@ interface Fixtures {
   /** The launched app on a profile of its own. An uncaught error in it fails the test. */
   app: AppDriver;
   library: LibraryDriver;
+  pdf: PdfDriver;
   reader: ReaderDriver;
 }
 
@@ -29,6 +31,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   library: ({ app }, provide) => provide(new LibraryDriver(app)),
+  pdf: ({ app }, provide) => provide(new PdfDriver(app)),
   reader: ({ app }, provide) => provide(new ReaderDriver(app)),
 });
 

@@ -3,15 +3,12 @@ import { debounce, sortBy } from 'lodash-es';
 import type { PdfHostFunctions } from '@platform/rpc/pdfPage';
 import type { Decoration } from '@platform/viewer';
 
+import { waitForPaint } from './elements';
 import type { PageScroller } from './PageScroller';
 import type { PageView } from './PageView';
 
 /** The visible part is sharpened once scrolling and zooming have paused for this long. */
 const SETTLE_DELAY_MS = 90;
-
-function waitForPaint(): Promise<void> {
-  return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 1)));
-}
 
 /** Fills the scroller's views: the visible pictures first, then the next pages, then the text. */
 export class PageRenderer {
@@ -77,6 +74,9 @@ export class PageRenderer {
   }
 
   private async refineVisiblePages(): Promise<void> {
+    // The page's first word must be reported after its location, which waits for a paint too.
+    await waitForPaint();
+    this.scroller.updateInertPages();
     for (const view of this.sortByPriority(this.scroller.getVisibleViews())) {
       await this.renderPage(view);
       await this.runForView(view, () => view.renderVisiblePart());

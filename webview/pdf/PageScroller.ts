@@ -124,6 +124,13 @@ export class PageScroller {
     this.recordPan();
   }
 
+  /** Hides the pages beside the screen from selection and screen readers. It restyles every word. */
+  updateInertPages(): void {
+    for (const { element, pageIndex } of this.views) {
+      element.inert = this.settings.isPaged && pageIndex !== this.pageIndex;
+    }
+  }
+
   getVisibleViews(): PageView[] {
     const [firstIndex, lastIndex] = this.getVisibleIndexes();
     return this.views.filter(({ pageIndex }) => pageIndex >= firstIndex && pageIndex <= lastIndex);
@@ -212,10 +219,7 @@ export class PageScroller {
         keptViews.find(view => view.pageIndex === pageIndex) ??
         this.createView(pageIndex, keptViews),
     );
-    for (const view of this.views) {
-      view.setFrame(this.layout.getFrame(view.pageIndex));
-      view.element.inert = this.settings.isPaged && view.pageIndex !== this.pageIndex;
-    }
+    this.views.forEach(view => view.setFrame(this.layout.getFrame(view.pageIndex)));
   }
 
   /** A selection runs in document order, so the elements are kept in page order. */

@@ -4,6 +4,7 @@ import { getPageLocation } from '@formats/pdf/pageLocation';
 import type { PdfHostFunctions } from '@platform/rpc/pdfPage';
 import type { LocationCause, Placement, TurnDirection } from '@platform/viewer';
 
+import { waitForPaint } from './elements';
 import type { PageRenderer } from './PageRenderer';
 import type { PageScroller } from './PageScroller';
 import { findWordAtLocator } from './pageWords';
@@ -27,7 +28,8 @@ export class PdfNavigator {
 
   reportLocation(cause: LocationCause): void {
     const { pageIndex, source } = this.scroller;
-    this.host.reportLocation(getPageLocation(pageIndex, source.pageCount), cause);
+    const location = getPageLocation(pageIndex, source.pageCount);
+    void waitForPaint().then(() => this.host.reportLocation(location, cause));
   }
 
   canTurnPage(direction: TurnDirection): boolean {

@@ -8,12 +8,15 @@ export function appendElement(parent: Element, className: string): HTMLDivElemen
 }
 
 export function positionElement({ style }: HTMLElement, box: Box): void {
-  style.left = `${box.left}px`;
-  style.top = `${box.top}px`;
+  style.translate = `${box.left}px ${box.top}px`;
   style.width = `${getWidth(box)}px`;
   style.height = `${getHeight(box)}px`;
 }
 
 export function getViewportBox(): Box {
   return { left: 0, top: 0, right: innerWidth, bottom: innerHeight };
+}
+
+export function waitForPaint(): Promise<void> {
+  return new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 1)));
 }

@@ -65,17 +65,17 @@ export function handleInput(
   }
 
   function handleTap(point: Point, target: Element): void {
+    if (hasPinched) {
+      return;
+    }
     if (hadSelectionOnPress) {
       clearTextSelection();
-    } else if (hasPinched || hasTextSelection()) {
-      return;
     } else if (isSecondTap) {
-      scroller.zoomAround(
-        scroller.zoom.scale > 1 ? 1 : DOUBLE_TAP_SCALE,
-        scroller.getAnchor(point),
-        point,
-      );
-    } else {
+      // The browser may have selected the word under the second tap.
+      clearTextSelection();
+      const scale = scroller.zoom.scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      scroller.zoomAround(scale, scroller.getAnchor(point), point);
+    } else if (!hasTextSelection()) {
       handleSingleTap(point, target);
     }
   }

@@ -1,6 +1,6 @@
 import './page.css';
 
-import { debounce, isEqual, noop } from 'lodash-es';
+import { isEqual, noop, throttle } from 'lodash-es';
 
 import type { Locator } from '@formats/locator';
 import { getHeight, getWidth } from '@formats/pdf/geometry';
@@ -29,7 +29,7 @@ interface ViewerParts {
 }
 
 const SELECTION_ALPHA_HEX = '55';
-const ZOOM_REPORT_DELAY_MS = 150;
+const ZOOM_REPORT_INTERVAL_MS = 250;
 
 /** Set by `openDocument`, which the app calls before any other function. */
 let opening: Promise<ViewerParts>;
@@ -54,7 +54,7 @@ function trackZoom(scroller: PageScroller): void {
       void host.reportZoom(reportedZoom);
     }
   };
-  scroller.events.on('change', debounce(reportZoom, ZOOM_REPORT_DELAY_MS, { leading: true }));
+  scroller.events.on('change', throttle(reportZoom, ZOOM_REPORT_INTERVAL_MS));
 }
 
 async function startViewer(

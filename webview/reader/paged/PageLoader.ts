@@ -29,6 +29,20 @@ export class PageLoader {
 
   /** Loads the page after the last page of `view`, or the one before its first. */
   async loadAdjacentPage(view: PagedView, direction: TurnDirection): Promise<Page | null> {
+    const page = await this.loadPageBeside(view, direction);
+    const slice = page?.view.content.slice;
+    if (!page || slice?.sectionLength !== 0 || slice.fixedPageSize) {
+      return page;
+    }
+    // A PDF page is an empty section if it is blank or only ends the previous page's paragraph.
+    const pageBeyond = await this.loadAdjacentPage(page.view, direction);
+    if (pageBeyond) {
+      page.view.disposeView();
+    }
+    return pageBeyond ?? page;
+  }
+
+  private async loadPageBeside(view: PagedView, direction: TurnDirection): Promise<Page | null> {
     const { sectionIndex, visibleStartOffset } = view.content.slice;
     if (direction === -1) {
       const previous =

@@ -199,6 +199,14 @@ describe('markup', () => {
     ]);
   });
 
+  it('keeps a photograph that touches a frame around the text', () => {
+    const graphics = {
+      pathBoxes: [{ left: 40, top: 290, right: 320, bottom: 340 }],
+      imageBoxes: [{ left: 322, top: 290, right: 372, bottom: 340 }],
+    };
+    expect(reflowRuns([COLUMN_RUNS], graphics)[0].markup).toContain('figure-0-322-290-372-340.jpg');
+  });
+
   it('does not take the scan under recognized text for a figure', () => {
     const imageBoxes = [{ left: 40, top: 290, right: 320, bottom: 340 }];
     expect(listParagraphs(COLUMN_RUNS, { imageBoxes })).toEqual([COLUMN_TEXT]);

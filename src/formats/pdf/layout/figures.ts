@@ -25,7 +25,8 @@ interface Cluster {
   shapeCount: number;
 }
 
-const MERGE_DISTANCE = 6;
+/** The parts of one figure are further apart across the page than down it. */
+const MERGE_DISTANCE = { x: 20, y: 7 };
 const LABEL_DISTANCE = 10;
 const FIGURE_PADDING = 2;
 const MAX_RULE_THICKNESS = 2;
@@ -39,14 +40,15 @@ const MAX_TEXT_AREA_FRACTION = 0.15;
 const MAX_LABEL_LENGTH = 40;
 const MAX_OUTER_LABEL_LENGTH = 8;
 
+function isNear(first: Box, second: Box): boolean {
+  const overlap = intersectBoxes(first, second);
+  return -getWidth(overlap) < MERGE_DISTANCE.x && -getHeight(overlap) < MERGE_DISTANCE.y;
+}
+
 function mergeClusters(parts: Cluster[]): Cluster[] {
   let clusters: Cluster[] = [];
   for (const part of parts) {
-    const reach = expandBox(part.box, MERGE_DISTANCE);
-    const [touching, others] = partition(
-      clusters,
-      ({ box }) => getArea(intersectBoxes(expandBox(box, 1), reach)) > 0,
-    );
+    const [touching, others] = partition(clusters, ({ box }) => isNear(box, part.box));
     const members = [part, ...touching];
     others.push({
       box: getBounds(members.map(member => member.box)),
@@ -84,6 +86,12 @@ function createFigure({ box, imageCount, shapeCount }: Cluster, runs: TextRun[])
   return { box: expandBox(bounds, FIGURE_PADDING), labelRuns };
 }
 
+/** A cluster that is not a figure, such as a table, can contain photographs that are. */
+function findImageFigures(cluster: Cluster, parts: Cluster[], runs: TextRun[]): Figure[] {
+  const images = parts.filter(part => part.imageCount > 0 && containsCenter(cluster.box, part.box));
+  return images.flatMap(image => createFigure(image, runs) ?? []);
+}
+
 /** Finds the photographs and diagrams of a page. Without `runs`, all its graphics are one figure. */
 export function findFigures(
   { imageBoxes, pathBoxes }: PageGraphics,
@@ -104,6 +112,8 @@ export function findFigures(
   const figures =
     runs.length === 0 && hasPicture
       ? [{ box: getBounds(parts.map(part => part.box)), labelRuns: [] }]
-      : mergeClusters(parts).flatMap(cluster => createFigure(cluster, runs) ?? []);
+      : mergeClusters(parts).flatMap(
+          cluster => createFigure(cluster, runs) ?? findImageFigures(cluster, parts, runs),
+        );
   return figures.map(figure => ({ ...figure, box: intersectBoxes(figure.box, pageBox) }));
 }

@@ -15,13 +15,13 @@ export function PageCounter(): ReactElement {
   const { colors } = useAppTheme();
   const { store } = useReader();
   const { pageIndex, pageCount } = usePageNavigation();
-  const { bottom } = useStableInsets();
+  const { bottom, right } = useStableInsets();
   return (
     <Pressable
       role="button"
       aria-label={getMessage('reader.showControls')}
       onPress={() => store.setState({ isChromeVisible: true })}
-      style={[styles.counter, { bottom }]}
+      style={[styles.counter, { bottom, right }]}
     >
       <SecondaryText
         variant="bodySmall"
@@ -35,9 +35,10 @@ export function PageCounter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // In the corner, because the Back chip covers the middle after a jump.
   counter: {
     position: 'absolute',
-    alignSelf: 'center',
+    marginRight: SPACING.sm,
     justifyContent: 'center',
     height: MIN_TOUCH_TARGET,
   },

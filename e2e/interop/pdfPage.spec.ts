@@ -1,0 +1,4 @@
+import { launchWebKit } from '../support/browserEngine';
+import { describePdfPage } from '../support/describePdfPage';
+
+describePdfPage(launchWebKit);

@@ -1,0 +1,4 @@
+import { launchChromium } from './support/browserEngine';
+import { describePdfPage } from './support/describePdfPage';
+
+describePdfPage(launchChromium);
