@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { PREVIEW_ORIGIN } from '@dev/addresses';
-import { getChromiumLaunchOptions } from '@dev/headless/chromium';
+import { PREVIEW_ORIGIN } from './dev/addresses';
+import { getChromiumLaunchOptions } from './dev/headless/chromium';
 
 const STEP_TIMEOUT_MS = process.env.CI ? 40_000 : 15_000;
 
@@ -16,6 +16,7 @@ export default defineConfig({
   globalSetup: './e2e/support/buildPreviewBundle.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: STEP_TIMEOUT_MS },

@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 
 import { describeLocalFile } from '@dev/headless/headlessEnvironment';
 import { createTestEpub } from '@test/books';
+import { createTestPdf } from '@test/pdfs';
 
 import { expect, test } from './support/fixtures';
 import { enterPin, setLock, spendTimeInBackground } from './support/lock';
@@ -64,6 +65,24 @@ test.describe('with a PIN', () => {
     await enterPin(app, '468');
 
     await expect(app.getBooks()).toHaveCount(1);
+  });
+
+  test('a PDF is read aloud behind the lock', async ({ app, page, pdf, reader }) => {
+    const getUtteranceCount = () => page.evaluate<number>('device.speech.state.utterances.length');
+    await app.tapButton('Back');
+    await app.tapControl('tab', 'Library');
+    await pdf.importAndOpen(await createTestPdf());
+    await app.callDevice('stopSpeechClock');
+    await reader.tapTool('Listen');
+    await expect(app.getButton('Pause')).toBeVisible();
+
+    await spendTimeInBackground(app, 120_000);
+
+    await expect(app.getButton('Unlock')).toBeVisible();
+    await expect(async () => {
+      await app.callDevice('speech.advanceSpeech');
+      expect(await getUtteranceCount()).toBeGreaterThan(2);
+    }).toPass({ intervals: [10] });
   });
 
   test('removing the lock asks for it first', async ({ app, page }) => {

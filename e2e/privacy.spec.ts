@@ -1,6 +1,9 @@
 import { createTestEpub } from '@test/books';
+import { createTestPdf } from '@test/pdfs';
 
+import { openFeeds } from './support/discover';
 import { expect, test } from './support/fixtures';
+import { openAssistant } from './support/language';
 import { enterPin, setLock } from './support/lock';
 import { openSelectionMenu } from './support/selectionMenu';
 import { readSharedFile } from './support/sharedFiles';
@@ -10,6 +13,7 @@ test('a fresh install sends no request while its local features are used', async
   app,
   library,
   page,
+  pdf,
   reader,
 }) => {
   const requests: string[] = [];
@@ -31,14 +35,25 @@ test('a fresh install sends no request while its local features are used', async
   await reader.importAndOpen(createTestEpub());
   await openSelectionMenu(reader, 'c1w1', 'c1w3');
   await app.tapControl('radio', 'Green');
+  await openSelectionMenu(reader, 'c1w5', 'c1w5');
+  await app.tapButton('Define');
+  await reader.waitForSheet();
+  await reader.closePanel();
+  await openAssistant(reader);
+  await reader.closePanel();
   await reader.goToChapter('Part 2');
   await reader.tapTool('Listen');
   await app.tapButton('Pause');
   await reader.leaveReader();
+  await app.pickFiles([await createTestPdf()]);
+  await app.getBook('Test PDF').tap();
+  await pdf.expectPage(1);
+  await reader.tapTool('Back');
   await library.searchLibrary('c3w7');
   await expect(page.getByText(/c3w8/).first()).toBeVisible();
   await app.tapControl('tab', 'Notes');
   await app.tapControl('tab', /^Flashcards/);
+  await openFeeds(app);
   await app.tapControl('tab', 'Stats');
   await openSetting(app, 'Cloud sync');
   await app.tapButton('Back');

@@ -6,6 +6,7 @@ import { findBook } from '@database/queries/books';
 import { createSimulatedDevice } from '@dev/adapters/simulatedDevice';
 import { createHeadlessEnvironment, describeLocalFile } from '@dev/headless/headlessEnvironment';
 import { createServices, type Services } from '@services/createServices';
+import { getImportedBookId } from '@services/import/importFile';
 
 interface TestFile {
   name: string;
@@ -38,11 +39,8 @@ export function importTestFile(services: Services, file: TestFile) {
 
 /** Imports `file` and returns its book. It throws the cause if the import fails. */
 export async function addBook(services: Services, file: TestFile) {
-  const result = await importTestFile(services, file);
-  if (!('bookId' in result)) {
-    throw result.error;
-  }
-  return (await findBook(services.database, result.bookId))!;
+  const bookId = getImportedBookId(await importTestFile(services, file));
+  return (await findBook(services.database, bookId))!;
 }
 
 export async function openTestBook(file: TestFile) {

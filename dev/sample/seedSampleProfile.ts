@@ -9,6 +9,7 @@ import { importFormatSamples } from './importFormatSamples';
 import { importSamplePdf } from './importSamplePdf';
 import { buildSampleBooks } from './sampleBooks';
 import { seedAnnotations } from './seedAnnotations';
+import { seedDiscover } from './seedDiscover';
 import { seedLanguagePack } from './seedLanguagePack';
 import { seedReadingHistory } from './seedReadingHistory';
 import { seedShelves } from './seedShelves';
@@ -52,6 +53,7 @@ export async function seedSampleProfile(services: Services): Promise<void> {
   await seedReadingPositions(services);
   await seedShelves(services);
   await seedLanguagePack(services);
+  await seedDiscover(services);
   await seedAnnotations(services);
   await seedReadingHistory(services);
 }

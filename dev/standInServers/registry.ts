@@ -4,8 +4,10 @@ import type { AddressInfo } from 'node:net';
 
 import { memoize } from 'lodash-es';
 
+import { BLOGS_HOSTNAME, createBlogsApp } from './blogs';
 import { createChatCompletionsApp } from './chatCompletions';
 import { createHardcoverApp } from './hardcover';
+import { CATALOG_HOSTNAME, createCatalogApp } from './opdsCatalog';
 import { createOpenLibraryApp } from './openLibrary';
 import { createPackRegistryApp } from './packRegistry';
 import { createWebDavApp, WEBDAV_HOSTNAME } from './webDav';
@@ -19,6 +21,8 @@ const APP_FACTORIES_BY_HOSTNAME = new Map<string, AppFactory>([
   ['storage.googleapis.com', createPackRegistryApp],
   ['openlibrary.org', createOpenLibraryApp],
   ['covers.openlibrary.org', createOpenLibraryApp],
+  [BLOGS_HOSTNAME, createBlogsApp],
+  [CATALOG_HOSTNAME, createCatalogApp],
   [WEBDAV_HOSTNAME, createWebDavApp],
 ]);
 

@@ -19,28 +19,43 @@ const CLOTH_COLORS = [
 ];
 const LETTERING_COLOR = '#f7efdc';
 
-type CoverBook = Pick<Book, 'title' | 'author' | 'coverPath' | 'sha256'>;
-
-interface BookCoverProps {
-  book: CoverBook;
+interface CoverProps {
+  book: Pick<Book, 'title' | 'author'>;
   width: number;
   /** Badges, positioned absolutely. */
   children?: ReactNode;
 }
 
-export function BookCover({ book, width, children }: BookCoverProps): ReactElement {
+interface BookCoverProps extends CoverProps {
+  book: Pick<Book, 'title' | 'author' | 'coverPath' | 'sha256'>;
+}
+
+export function BookCover(props: BookCoverProps): ReactElement {
+  const { coverPath, sha256 } = props.book;
   const { fileSystem } = useServices();
-  const isCoverMissing = useIsFileMissing(book.coverPath);
-  const backgroundColor = CLOTH_COLORS[parseInt(book.sha256.slice(0, 2), 16) % CLOTH_COLORS.length];
+  const isCoverMissing = useIsFileMissing(coverPath);
+  const uri = coverPath && !isCoverMissing ? fileSystem.getUri(coverPath) : null;
+  return <Cover {...props} uri={uri} colorSeed={parseInt(sha256.slice(0, 2), 16)} />;
+}
+
+/** Without `uri`, it generates a cover in the colour that the integer `colorSeed` selects. */
+export function Cover({
+  book,
+  uri,
+  colorSeed,
+  width,
+  children,
+}: CoverProps & { uri: string | null; colorSeed: number }): ReactElement {
+  const backgroundColor = CLOTH_COLORS[colorSeed % CLOTH_COLORS.length];
   return (
     <View
       aria-hidden
       style={[styles.cover, { width, height: width / COVER_ASPECT_RATIO, backgroundColor }]}
     >
-      {book.coverPath && !isCoverMissing ? (
+      {uri ? (
         <Image
-          source={fileSystem.getUri(book.coverPath)}
-          recyclingKey={book.coverPath}
+          source={uri}
+          recyclingKey={uri}
           cachePolicy="memory"
           draggable={false}
           style={styles.image}
@@ -53,7 +68,7 @@ export function BookCover({ book, width, children }: BookCoverProps): ReactEleme
   );
 }
 
-function GeneratedCover({ book, width }: BookCoverProps): ReactElement {
+function GeneratedCover({ book, width }: CoverProps): ReactElement {
   return (
     <View
       style={[styles.frame, { margin: width * 0.06, padding: width * 0.05, gap: width * 0.06 }]}

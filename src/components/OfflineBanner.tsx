@@ -12,7 +12,7 @@ import { RADIUS, SPACING } from '@theme/tokens';
 import { Icon } from './Icon';
 
 /** Belongs under the header of a screen that needs the network. It renders nothing while online. */
-export function OfflineBanner(): ReactElement | null {
+export function OfflineBanner({ detail }: { detail?: string }): ReactElement | null {
   const { colors } = useAppTheme();
   const isOnline = useIsOnline();
   const isBlocked = usePreferenceField(PRIVACY_PREFERENCES, 'isNetworkBlocked');
@@ -26,6 +26,11 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="labelLarge" style={{ color: colors.onSecondaryContainer }}>
         {getMessage(`network.errors.${isBlocked ? 'blocked' : 'offline'}.title`)}
       </Text>
+      {!!detail && (
+        <Text variant="bodySmall" style={{ color: colors.onSecondaryContainer }}>
+          {detail}
+        </Text>
+      )}
     </View>
   );
 }
@@ -33,8 +38,9 @@ export function OfflineBanner(): ReactElement | null {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginHorizontal: SPACING.lg,
     marginVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg,

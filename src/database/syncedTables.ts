@@ -5,6 +5,7 @@ import { archivedFinishes } from './tables/archivedFinishes';
 import { assistantMessages } from './tables/assistantMessages';
 import { books } from './tables/books';
 import { dailyTotals } from './tables/dailyTotals';
+import { feeds } from './tables/feeds';
 import { flashcards } from './tables/flashcards';
 import { bookLabels, labels } from './tables/labels';
 import { noteConflicts, noteRevisions } from './tables/noteConflicts';
@@ -33,4 +34,5 @@ export const SYNCED_TABLES: SyncedTable[] = [
   readingSessions,
   dailyTotals,
   archivedFinishes,
+  feeds,
 ];

@@ -1,6 +1,7 @@
 import { getFileExtension } from './resourcePath';
 
-export type BookFormat = 'epub' | 'pdf' | 'mobi' | 'azw3' | 'fb2' | 'txt' | 'md' | 'cbz' | 'cbr';
+export type BookFormat =
+  'epub' | 'pdf' | 'mobi' | 'azw3' | 'fb2' | 'txt' | 'md' | 'cbz' | 'cbr' | 'html';
 
 /** Formats of one kind share a viewer and its tools. */
 export type BookKind = 'text' | 'pdf' | 'comic';
@@ -15,6 +16,7 @@ const FORMATS: Record<BookFormat, { kind: BookKind; extensions: string[] }> = {
   md: { kind: 'text', extensions: ['md', 'markdown'] },
   cbz: { kind: 'comic', extensions: ['cbz'] },
   cbr: { kind: 'comic', extensions: ['cbr'] },
+  html: { kind: 'text', extensions: ['html', 'htm'] },
 };
 
 export const BOOK_FORMATS = Object.keys(FORMATS) as BookFormat[];

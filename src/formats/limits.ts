@@ -3,7 +3,7 @@ import { BookOpenError, type BookOpenErrorCode } from './bookOpenError';
 
 const MEBIBYTE = 1024 * 1024;
 
-const MAX_FILE_SIZE_BYTES = 2048 * MEBIBYTE;
+export const MAX_FILE_SIZE_BYTES = 2048 * MEBIBYTE;
 const MAX_KINDLE_SIZE_BYTES = 500 * MEBIBYTE;
 const MAX_PDFJS_VIEWER_SIZE_BYTES = 100 * MEBIBYTE;
 export const MAX_DOCUMENT_SIZE_BYTES = 100 * MEBIBYTE;
@@ -34,6 +34,7 @@ export function assertFileSize(format: BookFormat | null, sizeBytes: number): vo
     case 'fb2':
     case 'txt':
     case 'md':
+    case 'html':
       return assertWithinLimit('document-size-limit', sizeBytes, MAX_DOCUMENT_SIZE_BYTES);
     default:
       return assertWithinLimit('file-size-limit', sizeBytes, MAX_FILE_SIZE_BYTES);

@@ -1,3 +1,4 @@
+import { openHtml } from './article/openHtml';
 import type { BookFormat } from './bookFormat';
 import type { BookFile, BookParser, ParserDependencies } from './bookParser';
 import { openCbr, openCbz } from './comic/openComic';
@@ -20,6 +21,7 @@ const PARSER_FACTORIES: Record<BookFormat, ParserFactory> = {
   md: openMarkdown,
   cbz: openCbz,
   cbr: openCbr,
+  html: openHtml,
 };
 
 export function openBookParser(

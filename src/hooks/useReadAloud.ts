@@ -10,7 +10,7 @@ import { describeError } from '@strings/describeError';
 import { getMessage } from '@strings/messages';
 
 import { useServices } from './useServices';
-import { useIsFileMissing } from './useSync';
+import { useBookFileDownload } from './useSync';
 
 /** Returns null while nothing is read aloud. The playback changes with every word, so select little. */
 export function usePlayback<Value>(selectValue: (playback: Playback) => Value): Value | null {
@@ -20,18 +20,15 @@ export function usePlayback<Value>(selectValue: (playback: Playback) => Value): 
 
 /** Returns a function that reads `book` aloud from a locator, or else from where it was left. */
 export function useStartListening(book: Book): (locator?: Locator) => void {
-  const { readAloud, sync } = useServices();
-  const isMissing = useIsFileMissing(book.filePath);
+  const { readAloud } = useServices();
+  const ensureFile = useBookFileDownload(book);
   const { mutate } = useMutation({
     async mutationFn(locator: Locator | undefined) {
       if (!locator && readAloud.store.getState().playback?.book.id === book.id) {
         return readAloud.resumeListening();
       }
-      if (isMissing) {
-        showSnackbar(getMessage('sync.book.downloadStarted', { title: book.title }));
-        if (!(await sync.downloadBook(book))) {
-          return;
-        }
+      if (!(await ensureFile())) {
+        return;
       }
       const outcome = await readAloud.startListening(book, locator);
       if (outcome !== 'started') {

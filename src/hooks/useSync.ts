@@ -1,8 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { showSnackbar } from '@components/SnackbarHost';
+import type { Book } from '@database/queries/books';
 import { listNoteConflicts, type NoteConflict } from '@database/queries/noteConflicts';
 import { listMissingPaths } from '@database/queries/syncState';
+import { formatError } from '@strings/describeError';
+import { getMessage } from '@strings/messages';
 
 import { useServices } from './useServices';
 
@@ -43,4 +47,17 @@ export function useIsFileMissing(path: string | null | undefined): boolean | und
     queryFn: async () => new Set(await listMissingPaths(database)),
     select: paths => !!path && paths.has(path),
   }).data;
+}
+
+/** Returns a function that downloads `book` if it is only on the server, and tells whether it is here. */
+export function useBookFileDownload(book: Book): () => Promise<boolean> {
+  const { sync } = useServices();
+  const isMissing = useIsFileMissing(book.filePath);
+  return async () => {
+    if (!isMissing) {
+      return true;
+    }
+    showSnackbar(getMessage('sync.book.downloadStarted', { title: book.title }));
+    return !!(await sync.downloadBook(book).catch(error => showSnackbar(formatError(error))));
+  };
 }

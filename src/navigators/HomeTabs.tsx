@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 
 import { Icon, type IconName } from '@components/Icon';
+import { DiscoverScreen } from '@screens/discover/DiscoverScreen';
 import { LibraryScreen } from '@screens/library/LibraryScreen';
 import { MoreScreen } from '@screens/more/MoreScreen';
 import { NotesScreen } from '@screens/notes/NotesScreen';
@@ -23,6 +24,12 @@ interface Destination {
 const DESTINATIONS: Destination[] = [
   { name: 'Library', titleKey: 'library.title', icon: 'bookshelf', component: LibraryScreen },
   { name: 'Notes', titleKey: 'notes.title', icon: 'marker', component: NotesScreen },
+  {
+    name: 'Discover',
+    titleKey: 'discover.title',
+    icon: 'compass-outline',
+    component: DiscoverScreen,
+  },
   { name: 'Stats', titleKey: 'stats.title', icon: 'chart-box-outline', component: StatsScreen },
   { name: 'More', titleKey: 'more.title', icon: 'dots-horizontal', component: MoreScreen },
 ];

@@ -9,6 +9,10 @@ import { BackupScreen } from '@screens/backup/BackupScreen';
 import { BookDetailScreen } from '@screens/book/BookDetailScreen';
 import { EditBookScreen } from '@screens/book/EditBookScreen';
 import { FetchMetadataScreen } from '@screens/book/FetchMetadataScreen';
+import { CatalogEditorScreen } from '@screens/catalogs/CatalogEditorScreen';
+import { CatalogScreen } from '@screens/catalogs/CatalogScreen';
+import { FeedItemScreen } from '@screens/feeds/FeedItemScreen';
+import { ManageFeedsScreen } from '@screens/feeds/ManageFeedsScreen';
 import { EditFlashcardScreen } from '@screens/flashcards/EditFlashcardScreen';
 import { ReviewScreen } from '@screens/flashcards/ReviewScreen';
 import { HardcoverLinkScreen } from '@screens/hardcover/HardcoverLinkScreen';
@@ -90,6 +94,10 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Nearby" component={NearbyScreen} />
           <Stack.Screen name="NearbyBook" component={NearbyBookScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Catalog" component={CatalogScreen} />
+          <Stack.Screen name="CatalogEditor" component={CatalogEditorScreen} />
+          <Stack.Screen name="FeedItem" component={FeedItemScreen} />
+          <Stack.Screen name="ManageFeeds" component={ManageFeedsScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
           <Stack.Screen name="Sync" component={SyncScreen} />
           <Stack.Screen name="SyncAccount" component={SyncAccountScreen} />

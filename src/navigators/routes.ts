@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CatalogSource } from '@database/queries/catalogs';
 import type { Label } from '@database/queries/labels';
 import type { SmartShelf } from '@database/queries/smartShelves';
 import type { StoredLocator } from '@formats/locator';
@@ -21,6 +22,7 @@ export type ShelfParams =
 export type HomeTabParamList = {
   Library: NavigatorScreenParams<LibraryTabParamList> | undefined;
   Notes: undefined;
+  Discover: { tab: 'Catalogs' | 'Feeds' } | undefined;
   Stats: undefined;
   More: undefined;
 };
@@ -45,6 +47,12 @@ export type RootStackParamList = {
   Review: undefined;
   EditFlashcard: { flashcardId: string };
   YearReview: { year: number };
+  /** Without `page`, it shows the catalog's root. */
+  Catalog: { source: CatalogSource; page?: { title: string; url: string } };
+  /** Without `source`, it adds one. */
+  CatalogEditor: { source?: CatalogSource };
+  FeedItem: { itemId: number };
+  ManageFeeds: undefined;
   About: undefined;
   Appearance: undefined;
   AssistantSettings: undefined;

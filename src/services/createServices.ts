@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '@platform/adapters';
 
 import { createAssistantModels, type AssistantModels } from './assistant/assistantModels';
 import { finishPendingRestore } from './backup/finishPendingRestore';
+import { createCatalogs, type Catalogs } from './catalogs/catalogs';
 import { restoreInterruptedConversions } from './conversion/conversionJobs';
 import { createDataChanges, type DataChanges } from './dataChanges';
 import { createDictionary, type Dictionary } from './dictionary/dictionary';
@@ -42,6 +43,7 @@ export interface Services extends Environment {
   appLock: AppLock;
   assetInstaller: AssetInstaller;
   assistantModels: AssistantModels;
+  catalogs: Catalogs;
   database: Database;
   dataChanges: DataChanges;
   hardcover: Hardcover;
@@ -107,6 +109,7 @@ export async function createServices(environment: Environment): Promise<Services
     hardcover: await createHardcover(library),
     assistantModels: createAssistantModels(library),
     dictionary: createDictionary(library),
+    catalogs: createCatalogs(library),
     nearby: createNearby(library),
     passageIndex,
     translator: createTranslator(library.fileSystem),

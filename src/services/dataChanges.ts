@@ -2,15 +2,26 @@ import type { Unsubscribe } from '@platform/system';
 
 /** The first element of every query key. A change to a topic refetches its queries. */
 export type DataTopic =
-  'annotations' | 'books' | 'passages' | 'flashcards' | 'stats' | 'recentPositions';
+  | 'annotations'
+  | 'books'
+  | 'catalogs'
+  | 'feeds'
+  | 'hardcoverLinks'
+  | 'passages'
+  | 'flashcards'
+  | 'stats'
+  | 'recentPositions'
+  | 'languagePacks'
+  | 'assistantMessages'
+  | 'assistantModels';
 
 export interface DataChanges {
   notifyChange(...topics: DataTopic[]): void;
   addListener(listener: (topic: DataTopic) => void): Unsubscribe;
 }
 
-/** Their queries include a book's title or finish time, so a change to `books` changes them too. */
-const BOOK_DEPENDENT_TOPICS: DataTopic[] = ['annotations', 'flashcards', 'stats'];
+/** Their queries read from books, so a change to `books` changes them too. */
+const BOOK_DEPENDENT_TOPICS: DataTopic[] = ['annotations', 'feeds', 'flashcards', 'stats'];
 
 export function createDataChanges(): DataChanges {
   const listeners = new Set<(topic: DataTopic) => void>();

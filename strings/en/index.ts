@@ -4,11 +4,14 @@ import { assistant } from './assistant';
 import { backup } from './backup';
 import { book } from './book';
 import { bookErrors } from './bookErrors';
+import { catalogs } from './catalogs';
 import { comic } from './comic';
 import { common } from './common';
 import { dictionary } from './dictionary';
+import { discover } from './discover';
 import { display } from './display';
 import { editor } from './editor';
+import { feeds } from './feeds';
 import { flashcards } from './flashcards';
 import { hardcover } from './hardcover';
 import { importing } from './importing';
@@ -39,11 +42,14 @@ export const en = {
   backup,
   book,
   bookErrors,
+  catalogs,
   comic,
   common,
   dictionary,
+  discover,
   display,
   editor,
+  feeds,
   flashcards,
   hardcover,
   importing,

@@ -23,7 +23,6 @@ export const nearby = {
   discoveryFailedDetail: "Allow local network access in your phone's settings.",
   enterAddress: 'Enter an address',
   enterAddressDetail: "For when the other phone doesn't appear",
-  address: 'Address',
   addressHint: "It's under the name on the other phone.",
   addressInvalid: 'Enter it as shown there, such as 192.168.1.20:41234.',
   send: 'Send',

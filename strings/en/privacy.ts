@@ -18,6 +18,9 @@ export const privacy = {
     hardcover: 'Sending progress to Hardcover',
     sync: 'Syncing with your server',
     nearby: 'Sharing a book nearby',
+    catalog: 'Browsing a catalog',
+    feed: 'Refreshing a feed',
+    article: 'Saving an article',
     metadata: 'Fetching book details',
   } satisfies Record<RequestPurpose, string>,
 };

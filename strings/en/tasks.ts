@@ -16,6 +16,8 @@ export const tasks = {
     backup: 'Backup',
     upload: 'Upload to your server',
     bookDownload: 'Download from your server',
+    catalogDownload: 'Download',
+    article: 'Save for later',
     index: 'Index for search',
   },
   statuses: {

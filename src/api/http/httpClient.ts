@@ -6,7 +6,15 @@ import { createHttpResponse, type HttpResponse } from './httpResponse';
 
 /** Why the app contacts a host. It is stored in the network log. */
 export type RequestPurpose =
-  'hardcover' | 'nearby' | 'metadata' | 'languagePack' | 'assistant' | 'sync';
+  | 'hardcover'
+  | 'nearby'
+  | 'catalog'
+  | 'feed'
+  | 'article'
+  | 'metadata'
+  | 'languagePack'
+  | 'assistant'
+  | 'sync';
 
 export interface HttpRequest {
   url: string;

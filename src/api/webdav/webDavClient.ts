@@ -1,8 +1,7 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-
 import { TransferError } from '@formats/transferError';
 
 import { parseListing, type RemoteEntry } from './parseListing';
+import { formatBasicAuthorization } from '../http/authorization';
 import type { HttpClient, HttpRequest } from '../http/httpClient';
 import type { HttpResponse } from '../http/httpResponse';
 
@@ -44,7 +43,7 @@ export function createWebDavClient(
 ): WebDavClient {
   const { origin, pathname } = new URL(url);
   const baseUrl = origin + pathname.replace(/\/?$/, '/');
-  const authorization = `Basic ${toBase64(new TextEncoder().encode(`${username}:${password}`))}`;
+  const authorization = formatBasicAuthorization({ username, password });
   const credentials = username || password ? { origin, authorization } : undefined;
 
   function sendRequest(path: string, options: Partial<HttpRequest>): Promise<HttpResponse> {

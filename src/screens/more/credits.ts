@@ -40,5 +40,6 @@ export const CREDITS: Credit[] = [
       '© Mozilla Foundation. Apache License 2.0. It includes character maps © Adobe, the Foxit fonts and JBIG2 decoder © The PDFium Authors, and OpenJPEG (BSD licences), and the Liberation fonts (SIL Open Font License 1.1).',
   },
   { name: 'PDFium', notice: '© The PDFium Authors. BSD 3-Clause License' },
+  { name: 'Readability', notice: '© Arc90 Inc. and Mozilla. Apache License 2.0' },
   { name: 'SQLite', notice: 'Public domain' },
 ];

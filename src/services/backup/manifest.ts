@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import migrations from '@database/migrations/bundle.json';
+import { parseJson } from '@formats/parseJson';
 import { assertSupportedVersion, TransferError } from '@formats/transferError';
 
 import { findLibraryPath } from '../storage/libraryPaths';
-import { parseJson } from '../storage/parseJson';
 
 export const BACKUP_FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY_NAME = 'manifest.json';

@@ -11,6 +11,7 @@ import { getMessage } from '@strings/messages';
 
 import { writeReflowedEpub, type ReflowedEpubDependencies } from './writeReflowedEpub';
 import type { Importer } from '../import/importer';
+import { getImportedBookId } from '../import/importFile';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 import type { Task, TaskContext, TaskDefinition, TaskQueue, TaskResult } from '../tasks/taskQueue';
 
@@ -44,13 +45,8 @@ function addConvertedBook(
     const outputPath = `${directory}/converted.epub`;
     const imagePageIndexes = await writeReflowedEpub(book, outputPath, context, dependencies);
     const file = { uri: fileSystem.getUri(outputPath), name: `${book.title}.epub` };
-    const result = await importer.importSingleFile(file, context.signal);
-    if (!('bookId' in result)) {
-      throw result.status === 'failed'
-        ? result.error
-        : new Error('Import of the EPUB was cancelled');
-    }
-    return { bookId: result.bookId, note: describeImagePages(imagePageIndexes) };
+    const bookId = getImportedBookId(await importer.importSingleFile(file, context.signal));
+    return { bookId, note: describeImagePages(imagePageIndexes) };
   });
 }
 

@@ -51,6 +51,16 @@ interface StagingPaths {
   resourceDirectory: string;
 }
 
+/** For an import that is a step of another task. It throws the cause if there is no book. */
+export function getImportedBookId(result: ImportResult): string {
+  if ('bookId' in result) {
+    return result.bookId;
+  }
+  throw result.status === 'failed'
+    ? result.error
+    : new Error('The import was aborted by its signal');
+}
+
 /** Adds one file to the library. It never rejects, and a failure leaves no file and no row. */
 export async function importFile(
   file: ImportSource,

@@ -148,7 +148,7 @@ export function createNearby(dependencies: NearbyDependencies): Nearby {
     },
 
     async sendBook(book, peer) {
-      if (isBusy()) {
+      if (isBusy() || !store.getState().ownPeer) {
         return;
       }
       const { title, format, sizeBytes, sha256 } = book;

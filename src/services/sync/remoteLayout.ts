@@ -2,11 +2,11 @@ import { z } from 'zod';
 
 import type { RemoteEntry } from '@api/webdav/parseListing';
 import type { WebDavClient } from '@api/webdav/webDavClient';
+import { parseJson } from '@formats/parseJson';
 import { assertSupportedVersion } from '@formats/transferError';
 
 import { SYNC_FORMAT_VERSION } from './snapshotFormat';
 import { getBaseName, isCoverPath } from '../storage/libraryPaths';
-import { parseJson } from '../storage/parseJson';
 
 export const REMOTE_ROOT = 'Deckle/';
 export const REMOTE_COVERS_DIRECTORY = `${REMOTE_ROOT}covers/`;

@@ -6,10 +6,10 @@ import migrations from '@database/migrations/bundle.json';
 import { getRecords, type Snapshot } from '@database/queries/syncedRecords';
 import { SYNCED_TABLES } from '@database/syncedTables';
 import { books } from '@database/tables/books';
+import { parseJson } from '@formats/parseJson';
 import { assertSupportedVersion, TransferError } from '@formats/transferError';
 
 import { hasValidPaths } from '../storage/libraryPaths';
-import { parseJson } from '../storage/parseJson';
 
 export const SYNC_FORMAT_VERSION = 1;
 

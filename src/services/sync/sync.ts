@@ -11,6 +11,7 @@ import {
 } from '@api/webdav/webDavClient';
 import type { Book } from '@database/queries/books';
 import { clearSyncState, findCheckpoint } from '@database/queries/syncState';
+import { parseJson } from '@formats/parseJson';
 import { convertToTransferError, TransferError } from '@formats/transferError';
 import type { NetworkState } from '@platform/network';
 import { getMessage } from '@strings/messages';
@@ -27,7 +28,6 @@ import {
 } from './transferFiles';
 import { SYNC_PREFERENCES } from '../preferences/devicePreferences';
 import type { Preferences } from '../preferences/preferences';
-import { parseJson } from '../storage/parseJson';
 import type { Secrets } from '../storage/secrets';
 import { runAsTask } from '../tasks/runAsTask';
 import type { TaskQueue } from '../tasks/taskQueue';

@@ -3,7 +3,16 @@ import { memoize } from 'lodash-es';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type TaskKind =
-  'import' | 'convert' | 'delete' | 'index' | 'languagePack' | 'backup' | 'upload' | 'bookDownload';
+  | 'import'
+  | 'convert'
+  | 'delete'
+  | 'index'
+  | 'languagePack'
+  | 'backup'
+  | 'upload'
+  | 'bookDownload'
+  | 'catalogDownload'
+  | 'article';
 
 export type TaskStatus = 'queued' | 'running' | 'done' | 'failed' | 'cancelled';
 
@@ -28,6 +37,8 @@ export interface TaskResult {
 
 export interface TaskDefinition {
   kind: TaskKind;
+  /** Lets a screen find the task that works on one of its items. */
+  key?: string;
   /** What the task works on, as the user knows it, such as a book title. */
   subject: string;
   runTask(context: TaskContext): Promise<TaskResult | void>;
@@ -57,6 +68,10 @@ export interface TaskQueue {
 
 export function isTaskActive({ status }: Task): boolean {
   return status === 'queued' || status === 'running';
+}
+
+export function getTaskFraction({ progress }: Task): number {
+  return progress?.totalCount ? Math.min(1, progress.completedCount / progress.totalCount) : 0;
 }
 
 export function isTaskRetryable({ status }: Task): boolean {
@@ -118,9 +133,9 @@ export function createTaskQueue(): TaskQueue {
     }
   }
 
-  function retryTask({ id, kind, subject, runTask }: Task): Promise<Task> {
+  function retryTask({ id, kind, key, subject, runTask }: Task): Promise<Task> {
     store.setState(({ tasks }) => ({ tasks: tasks.filter(task => task.id !== id) }));
-    return enqueueTask({ kind, subject, runTask });
+    return enqueueTask({ kind, key, subject, runTask });
   }
 
   function clearFinishedTasks(): void {

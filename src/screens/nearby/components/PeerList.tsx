@@ -1,16 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
+import { z } from 'zod';
 
+import { AddressDialog } from '@components/AddressDialog';
 import { Icon } from '@components/Icon';
 import { ListRow } from '@components/ListRow';
 import { useServices } from '@hooks/useServices';
 import type { Peer } from '@platform/localNetwork';
 import { getMessage } from '@strings/messages';
 
-import { AddressDialog } from './AddressDialog';
-
 const POLL_INTERVAL_MS = 1000;
+const addressSchema = z
+  .string()
+  .trim()
+  .regex(/^[\w.-]+:\d{1,5}$/, getMessage('nearby.addressInvalid'));
 
 export function PeerList({ onSelect }: { onSelect(peer: Peer): void }): ReactElement {
   const { nearby } = useServices();
@@ -58,6 +62,11 @@ export function PeerList({ onSelect }: { onSelect(peer: Peer): void }): ReactEle
       />
       {isEnteringAddress && (
         <AddressDialog
+          title={getMessage('nearby.enterAddress')}
+          hint={getMessage('nearby.addressHint')}
+          confirmLabel={getMessage('nearby.send')}
+          schema={addressSchema}
+          keyboardType="numbers-and-punctuation"
           onSubmit={address => onSelect({ name: address, address })}
           onDismiss={() => setIsEnteringAddress(false)}
         />

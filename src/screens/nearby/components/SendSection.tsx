@@ -8,6 +8,7 @@ import { SectionHeading } from '@components/Typography';
 import type { Book } from '@database/queries/books';
 import { useBookQuery } from '@hooks/useBooks';
 import { useServices } from '@hooks/useServices';
+import { useBookFileDownload } from '@hooks/useSync';
 import type { Peer } from '@platform/localNetwork';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
@@ -39,8 +40,13 @@ export function SendSection({ bookId = '' }: { bookId: string | undefined }): Re
 function ChosenBook({ book, onChange }: { book: Book; onChange(): void }): ReactElement {
   const { colors } = useAppTheme();
   const { nearby } = useServices();
+  const ensureFile = useBookFileDownload(book);
   const { mutate: sendBook } = useMutation({
-    mutationFn: (peer: Peer) => nearby.sendBook(book, peer),
+    async mutationFn(peer: Peer) {
+      if (await ensureFile()) {
+        await nearby.sendBook(book, peer);
+      }
+    },
   });
   return (
     <>

@@ -8,6 +8,7 @@ import { ProgressBar } from '@components/ProgressBar';
 import { SecondaryText } from '@components/Typography';
 import { useServices } from '@hooks/useServices';
 import {
+  getTaskFraction,
   isTaskActive,
   isTaskRetryable,
   type Task,
@@ -31,7 +32,7 @@ export function TaskCard({ task }: { task: Task }): ReactElement {
   const { colors } = useAppTheme();
   const { taskQueue } = useServices();
   const { id, kind, status, subject, progress } = task;
-  const fraction = progress?.totalCount ? progress.completedCount / progress.totalCount : 0;
+  const fraction = getTaskFraction(task);
   const statusText =
     status === 'running' && fraction > 0
       ? formatPercent(fraction)

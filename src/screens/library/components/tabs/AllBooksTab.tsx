@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Button } from '@components/Button';
@@ -19,6 +20,7 @@ import { ContinueReadingCard } from '../ContinueReadingCard';
 import { ActiveFilters } from '../options/ActiveFilters';
 
 export function AllBooksTab(): ReactElement {
+  const navigation = useNavigation();
   const [preferences, updatePreferences] = usePreferences(LIBRARY_PREFERENCES);
   const { data: currentBook } = useCurrentBookQuery();
   const { mutate: pickBooks } = usePickBooksMutation();
@@ -48,6 +50,12 @@ export function AllBooksTab(): ReactElement {
         icon="plus"
         label={getMessage('importing.action')}
         onPress={pickBooks}
+      />
+      <Button
+        label={getMessage('catalogs.browse')}
+        onPress={() =>
+          navigation.navigate('Home', { screen: 'Discover', params: { tab: 'Catalogs' } })
+        }
       />
     </EmptyState>
   );

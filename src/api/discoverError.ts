@@ -1,0 +1,21 @@
+export type DiscoverErrorCode =
+  | 'not-a-catalog'
+  | 'not-a-feed'
+  | 'not-opml'
+  | 'credentials-required'
+  | 'credentials-refused'
+  | 'credentials-in-url'
+  | 'foreign-challenge'
+  | 'missing-secret'
+  | 'html-response';
+
+/** A failure that is particular to catalogs or feeds. */
+export class DiscoverError extends Error {
+  readonly code: DiscoverErrorCode;
+
+  constructor(code: DiscoverErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'DiscoverError';
+    this.code = code;
+  }
+}
