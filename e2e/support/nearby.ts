@@ -13,7 +13,7 @@ export async function getOwnAddress({ page }: AppDriver) {
   return page.getByTestId('own-address').innerText();
 }
 
-export async function chooseMobyDick(app: AppDriver) {
+async function chooseMobyDick(app: AppDriver) {
   await app.longPressElement(app.getBook('Moby-Dick'));
   await app.tapButton('Share nearby');
 }

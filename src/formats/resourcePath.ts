@@ -25,7 +25,7 @@ export function resolveReference(href: string, basePath: string): ResourceRefere
 }
 
 /** Returns null if `path` has more `..` segments than parent directories. */
-export function normalizePath(path: string): string | null {
+function normalizePath(path: string): string | null {
   const segments: string[] = [];
   for (const segment of path.split(/[/\\]/)) {
     if (segment === '..') {
