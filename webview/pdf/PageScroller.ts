@@ -1,4 +1,4 @@
-import { clamp, range } from 'lodash-es';
+import { clamp, difference, range } from 'lodash-es';
 import mitt from 'mitt';
 
 import { getHeight, getWidth } from '@formats/pdf/geometry';
@@ -9,7 +9,7 @@ import {
   type PdfZoom,
 } from '@platform/rpc/pdfPage';
 
-import { appendElement } from './elements';
+import { appendElement, waitForPaint } from './elements';
 import { layOutContinuous, layOutPaged, type PageLayout } from './pageLayout';
 import { PageView } from './PageView';
 import type { PdfSource } from '../pdfjs/PdfSource';
@@ -213,7 +213,10 @@ export class PageScroller {
       Math.min(this.source.pageCount, lastIndex + PRELOADED_PAGE_COUNT_AFTER + 1),
     );
     const keptViews = this.views.filter(view => pageIndexes.includes(view.pageIndex));
-    this.views.filter(view => !keptViews.includes(view)).forEach(view => view.destroyView());
+    for (const view of difference(this.views, keptViews)) {
+      // Removing a page's words would delay the frame that shows the next page.
+      void waitForPaint().then(() => view.destroyView());
+    }
     this.views = pageIndexes.map(
       pageIndex =>
         keptViews.find(view => view.pageIndex === pageIndex) ??

@@ -41,6 +41,11 @@ body {
   box-shadow: 0 0 0 0.5px #80808040;
 }
 
+/* A page turn then moves layers, and repaints nothing. */
+.fitted .page {
+  will-change: translate;
+}
+
 /* Its unit of length is the point. */
 .surface {
   position: absolute;
