@@ -1,3 +1,5 @@
+import { CodedError } from '@formats/codedError';
+
 export type DiscoverErrorCode =
   | 'not-a-catalog'
   | 'not-a-feed'
@@ -10,12 +12,6 @@ export type DiscoverErrorCode =
   | 'html-response';
 
 /** A failure that is particular to catalogs or feeds. */
-export class DiscoverError extends Error {
-  readonly code: DiscoverErrorCode;
-
-  constructor(code: DiscoverErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'DiscoverError';
-    this.code = code;
-  }
+export class DiscoverError extends CodedError<DiscoverErrorCode> {
+  override name = 'DiscoverError';
 }

@@ -1,3 +1,5 @@
+import { CodedError } from './codedError';
+
 export type BookOpenErrorCode =
   | 'unsupported-format'
   | 'corrupt-file'
@@ -17,14 +19,8 @@ export type BookOpenErrorCode =
   | 'expanded-size-limit'
   | 'nesting-depth-limit';
 
-export class BookOpenError extends Error {
-  readonly code: BookOpenErrorCode;
-
-  constructor(code: BookOpenErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'BookOpenError';
-    this.code = code;
-  }
+export class BookOpenError extends CodedError<BookOpenErrorCode> {
+  override name = 'BookOpenError';
 }
 
 // Native file errors have no common code, so a full disk is identified by the system's message.

@@ -1,4 +1,5 @@
 import { getBookOpenErrorCode } from './bookOpenError';
+import { CodedError } from './codedError';
 
 export type TransferErrorCode =
   | 'not-a-backup'
@@ -13,14 +14,8 @@ export type TransferErrorCode =
   | 'incomplete-transfer';
 
 /** A failure that is particular to backup, restore or sync. */
-export class TransferError extends Error {
-  readonly code: TransferErrorCode;
-
-  constructor(code: TransferErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'TransferError';
-    this.code = code;
-  }
+export class TransferError extends CodedError<TransferErrorCode> {
+  override name = 'TransferError';
 }
 
 export function assertSupportedVersion(name: string, version: number, maxVersion: number): void {

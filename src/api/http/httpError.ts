@@ -1,3 +1,5 @@
+import { CodedError } from '@formats/codedError';
+
 export type HttpErrorCode =
   | 'offline'
   | 'blocked'
@@ -15,14 +17,8 @@ export type HttpErrorCode =
   | 'unexpected-response';
 
 /** `message` never contains a URL's path or query, because they can hold a secret. */
-export class HttpError extends Error {
-  readonly code: HttpErrorCode;
-
-  constructor(code: HttpErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'HttpError';
-    this.code = code;
-  }
+export class HttpError extends CodedError<HttpErrorCode> {
+  override name = 'HttpError';
 }
 
 const ERROR_CODES_BY_STATUS: Record<number, HttpErrorCode | undefined> = {

@@ -1,3 +1,5 @@
+import { CodedError } from '@formats/codedError';
+
 type AssistantErrorCode =
   | 'unavailable'
   | 'timeout'
@@ -7,12 +9,6 @@ type AssistantErrorCode =
   | 'no-space'
   | 'model-load-failed';
 
-export class AssistantError extends Error {
-  readonly code: AssistantErrorCode;
-
-  constructor(code: AssistantErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'AssistantError';
-    this.code = code;
-  }
+export class AssistantError extends CodedError<AssistantErrorCode> {
+  override name = 'AssistantError';
 }

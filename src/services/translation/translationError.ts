@@ -1,3 +1,5 @@
+import { CodedError } from '@formats/codedError';
+
 type TranslationErrorCode =
   | 'pack-missing'
   | 'pack-unpublished'
@@ -6,12 +8,6 @@ type TranslationErrorCode =
   | 'no-space'
   | 'engine-unsupported';
 
-export class TranslationError extends Error {
-  readonly code: TranslationErrorCode;
-
-  constructor(code: TranslationErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.name = 'TranslationError';
-    this.code = code;
-  }
+export class TranslationError extends CodedError<TranslationErrorCode> {
+  override name = 'TranslationError';
 }
