@@ -8,4 +8,9 @@ config.resolver.blockList = [
   /[\\/](\.preview-data|\.cache|screenshots|test-results)[\\/]/,
 ];
 
+// A module is evaluated at its first use, so that a launch does not pay for every parser.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
