@@ -1,9 +1,5 @@
 export const PREVIEW_PORT = 8081;
-export const DEV_SERVER_PORT = Number(
-  new URLSearchParams(globalThis.location?.search).get('serverPort') ??
-    process.env.DEV_SERVER_PORT ??
-    8082,
-);
+export const DEV_SERVER_PORT = 8082;
 
 export const PREVIEW_ORIGIN = `http://localhost:${PREVIEW_PORT}`;
 export const DEV_SERVER_ORIGIN = `http://localhost:${DEV_SERVER_PORT}`;

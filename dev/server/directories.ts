@@ -1,11 +1,10 @@
 import { join } from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../../scripts/projectPaths';
-import { DEV_SERVER_PORT } from '../addresses';
 
 const PREVIEW_DATA_DIRECTORY = join(PROJECT_DIRECTORY, '.preview-data');
 
 export const PROFILES_DIRECTORY = join(PREVIEW_DATA_DIRECTORY, 'profiles');
 
 /** Uploads and the sample template. It is emptied when the server starts. */
-export const SCRATCH_DIRECTORY = join(PREVIEW_DATA_DIRECTORY, `scratch-${DEV_SERVER_PORT}`);
+export const SCRATCH_DIRECTORY = join(PREVIEW_DATA_DIRECTORY, 'scratch');

@@ -6,7 +6,6 @@ import BetterSqlite3 from 'better-sqlite3';
 
 import { createPathResolver } from '@dev/adapters/node/fileSystem';
 import { createNodePreferenceStore } from '@dev/adapters/node/preferenceStore';
-import { DEV_SERVER_PORT } from '@dev/addresses';
 import { PROFILES_DIRECTORY } from '@dev/server/directories';
 
 import { Finger } from './Finger';
@@ -34,7 +33,7 @@ export class AppDriver {
 
   /** Starts the app. If it is running, this is a process termination and a new launch. */
   async launchApp() {
-    await this.page.goto(`/?production&profile=${this.profileName}&serverPort=${DEV_SERVER_PORT}`);
+    await this.page.goto(`/?production&profile=${this.profileName}`);
     await expect(this.page.locator('#root')).toContainText(/\w/, { timeout: 90_000 });
   }
 
