@@ -49,7 +49,9 @@ export function assertIosProject(directory: string): void {
     { ...Object(infoPlist.NSAppTransportSecurity) },
     { NSAllowsArbitraryLoads: true },
   );
-  assert.deepEqual(infoPlist.NSBonjourServices, ['_deckle._tcp']);
+  // expo-dev-launcher adds _expo._tcp. Its build phase deletes only that entry from a release build.
+  assert.deepEqual(infoPlist.NSBonjourServices, ['_deckle._tcp', '_expo._tcp']);
+  assert.match(project, /\[Expo Dev Launcher\] Strip Local Network Keys for Release/);
   assert.match(String(infoPlist.NSLocalNetworkUsageDescription), /^Deckle /);
   assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
   assert.match(project, /expo-sharing-extension\.appex/);
