@@ -1,6 +1,7 @@
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useState, type ReactElement } from 'react';
+import { memoize } from 'lodash-es';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -14,12 +15,15 @@ import { INTERFACE_FONT_ASSETS } from '@theme/fontAssets';
 
 void preventAutoHideAsync();
 
+/** Android mounts `App` again in the same JavaScript runtime when it recreates the Activity. */
+export const getEnvironment = memoize((adapters: PlatformAdapters): Environment => ({
+  ...adapters,
+  preferences: createPreferences(adapters.preferenceStore),
+}));
+
 export function App({ adapters }: { adapters: PlatformAdapters }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(INTERFACE_FONT_ASSETS);
-  const [environment] = useState<Environment>(() => ({
-    ...adapters,
-    preferences: createPreferences(adapters.preferenceStore),
-  }));
+  const environment = getEnvironment(adapters);
 
   return (
     <EnvironmentContext value={environment}>

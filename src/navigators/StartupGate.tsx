@@ -8,18 +8,26 @@ import { useEnvironment } from '@hooks/useServices';
 import { LockGate } from '@screens/lock/LockGate';
 import { CrashScreen } from '@screens/recovery/CrashScreen';
 import { RecoveryScreen } from '@screens/recovery/RecoveryScreen';
-import { createServices, type Services } from '@services/createServices';
+import { createServices, type Environment, type Services } from '@services/createServices';
 import { rebuildLibrary } from '@services/startup/rebuildLibrary';
 
 import { RootNavigator } from './RootNavigator';
 
 type StartupResult = { services: Services } | { error: unknown };
 
-function settleStartup(startup: Promise<Services>): Promise<StartupResult> {
-  return startup.then(
+/** The services outlive an Android Activity, so a later mount must not start a second set. */
+const latestStartups = new WeakMap<Environment, Promise<StartupResult>>();
+
+function runStartup(
+  startServices: typeof createServices,
+  environment: Environment,
+): Promise<StartupResult> {
+  const startup = startServices(environment).then(
     services => ({ services }),
     error => ({ error }),
   );
+  latestStartups.set(environment, startup);
+  return startup;
 }
 
 /** Keeps the splash screen up while the services start, then shows the app or the recovery screen. */
@@ -29,7 +37,8 @@ export function StartupGate({ areFontsReady }: { areFontsReady: boolean }): Reac
   const isReady = areFontsReady && result !== null;
 
   useEffect(() => {
-    void settleStartup(createServices(environment)).then(setResult);
+    const startup = latestStartups.get(environment) ?? runStartup(createServices, environment);
+    void startup.then(setResult);
   }, [environment]);
 
   useEffect(() => {
@@ -40,7 +49,7 @@ export function StartupGate({ areFontsReady }: { areFontsReady: boolean }): Reac
 
   function restartWith(startServices: typeof createServices): void {
     setResult(null);
-    void settleStartup(startServices(environment)).then(setResult);
+    void runStartup(startServices, environment).then(setResult);
   }
 
   if (!isReady) {

@@ -10,17 +10,34 @@ import { resetDocumentDirectory } from '@test/nativeLibraries/fileSystem';
 import { listBookFiles, writeExternalFile } from '@test/services';
 
 import '../../../index';
+import { getEnvironment } from '../../../App';
 import { getAbsolutePath } from '../dataDirectory';
+import { sqlDriver } from '../sqlDriver';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
 const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
 
-beforeEach(resetDocumentDirectory);
+beforeEach(() => {
+  resetDocumentDirectory();
+  getEnvironment.cache.clear();
+});
 
 it('boots to an empty library', async () => {
   render(<RootComponent />);
 
   expect(await screen.findByText('No books yet', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+it('opens the database once when the root component is mounted twice', async () => {
+  const openConnection = jest.spyOn(sqlDriver, 'openConnection');
+  render(<RootComponent />);
+  await screen.findByText('No books yet', {}, WAIT_OPTIONS);
+  screen.unmount();
+
+  render(<RootComponent />);
+
+  await screen.findByText('No books yet', {}, WAIT_OPTIONS);
+  expect(openConnection).toHaveBeenCalledTimes(1);
 });
 
 it('imports a picked book with its cover', async () => {

@@ -11,6 +11,7 @@ import { openUrlInApp, shareToApp, sharing } from '@test/nativeLibraries/incomin
 import { createTestDirectory, writeExternalFile } from '@test/services';
 
 import '../../../index';
+import { getEnvironment } from '../../../App';
 import { incomingFiles } from '../incomingFiles';
 
 const WAIT_OPTIONS = { timeout: 20_000 };
@@ -25,7 +26,10 @@ async function startApp() {
   await screen.findByText('No books yet', {}, WAIT_OPTIONS);
 }
 
-beforeEach(resetDocumentDirectory);
+beforeEach(() => {
+  resetDocumentDirectory();
+  getEnvironment.cache.clear();
+});
 
 it('imports a shared file without an extension at a cold start', async () => {
   shareToApp([writeExternalFile({ ...createTestEpub(), name: '1000042' })]);
