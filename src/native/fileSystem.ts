@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileSystem } from '@platform/fileSystem';
 
@@ -29,6 +30,16 @@ export function prepareTargetFile(path: string): File {
   return file;
 }
 
+/** iOS's document picker leaves a copy of each picked file in `tmp/<bundle id>-Inbox`. */
+function listPickerDirectories(): (File | Directory)[] {
+  if (Platform.OS !== 'ios') {
+    return [];
+  }
+  const temporaryDirectory = new Directory(Paths.join(Paths.document.parentDirectory, 'tmp'));
+  const entries = temporaryDirectory.exists ? temporaryDirectory.list() : [];
+  return entries.filter(({ name }) => name.endsWith('-Inbox'));
+}
+
 export const fileSystem: FileSystem = {
   getUri: getDataUri,
   hasEntry: async path => findEntry(path) !== null,
@@ -39,8 +50,11 @@ export const fileSystem: FileSystem = {
   writeFile: async (path, content) => prepareTargetFile(path).write(content),
   copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareTargetFile(path)),
   appendBytes: async (path, bytes) => new File(getDataUri(path)).write(bytes, { append: true }),
-  clearSystemCache: async () => Paths.cache.list().forEach(entry => entry.delete()),
   deleteEntry: async path => findEntry(path)?.delete(),
+
+  async clearSystemCache() {
+    [...Paths.cache.list(), ...listPickerDirectories()].forEach(entry => entry.delete());
+  },
 
   async listDirectory(path) {
     const directory = findEntry(path);

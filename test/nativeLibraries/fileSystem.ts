@@ -3,7 +3,10 @@ import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 
 // The space checks that the adapters decode a URI before they use it as a path.
-const documentPath = fs.mkdtempSync(join(tmpdir(), 'deckle documents-'));
+const containerPath = fs.mkdtempSync(join(tmpdir(), 'deckle container-'));
+const documentPath = join(containerPath, 'Documents');
+const cachePath = join(containerPath, 'Caches');
+[documentPath, cachePath].forEach(path => fs.mkdirSync(path));
 
 export function resetDocumentDirectory() {
   fs.rmSync(documentPath, { recursive: true });
@@ -39,7 +42,7 @@ class Entry {
   }
 
   get parentDirectory() {
-    return new Directory(dirname(this.uri));
+    return new Directory(`${dirname(this.uri)}/`);
   }
 
   delete() {
@@ -102,6 +105,7 @@ export const FileMode = { ReadOnly: 'r' };
 
 export const Paths = {
   document: new Directory(`file://${encodeURI(documentPath)}/`),
+  cache: new Directory(`file://${encodeURI(cachePath)}/`),
   availableDiskSpace: 2 ** 36,
   join: (directory: Directory, name: string) => directory.uri + name,
   info(uri: string) {
