@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     },
     // Libraries and Expo's template request these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.CHANGE_NETWORK_STATE',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
