@@ -11,8 +11,8 @@ test('a pure black dark theme persists', async ({ app, page }) => {
 
   await app.launchApp();
 
-  const blackSurface = page.locator('[style*="background-color: rgb(0, 0, 0)"]').last();
-  await expect(blackSurface).toContainText('No books yet');
+  const blackSurface = page.locator('[style*="background-color: rgb(0, 0, 0)"]');
+  await expect(blackSurface.getByText('No books yet')).toBeVisible();
 });
 
 for (const [accent, expectedColor] of [
