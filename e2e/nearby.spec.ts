@@ -1,5 +1,6 @@
 import { expect } from './support/fixtures';
 import { getOwnAddress, offerMobyDick, openNearby, test } from './support/nearby';
+import { ReaderDriver } from './support/ReaderDriver';
 
 const getDialog = app => app.page.getByRole('alertdialog');
 
@@ -14,13 +15,7 @@ test('an accepted book arrives and opens', async ({ app, receiver }) => {
 
   await expect(getDialog(app)).toContainText('Sent to');
   await receiver.tapButton('Open');
-  await expect(
-    receiver.page
-      .getByTitle('Book page')
-      .contentFrame()
-      .getByText(/Ishmael/)
-      .first(),
-  ).toBeAttached();
+  await new ReaderDriver(receiver).expectVisibleText('Etymology');
 });
 
 test('a declined book does not arrive', async ({ app, receiver }) => {
