@@ -44,6 +44,7 @@ async function openWithHighlight(app: AppDriver, reader: ReaderDriver) {
   await openSelectionMenu(reader, 'c1w1', 'c1w3');
   await app.tapControl('radio', 'Green');
   await expect.poll(() => getDrawnTexts(reader)).toEqual(['c1w1c1w2c1w3']);
+  await expect(app.page.getByRole('menu', { name: 'Selected text' })).toBeHidden();
 }
 
 async function openFlashcards(app: AppDriver) {

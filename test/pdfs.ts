@@ -64,14 +64,12 @@ export function createTwoColumnPdf() {
       const paragraphs = range(0, 200, 8).map(start =>
         NUMBERED_SENTENCES.slice(start, start + 8).join(' '),
       );
-      document
-        .fontSize(11)
-        .text(paragraphs.join('\n'), {
-          columns: 2,
-          columnGap: 14,
-          align: 'justify',
-          paragraphGap: 8,
-        });
+      document.fontSize(11).text(paragraphs.join('\n'), {
+        columns: 2,
+        columnGap: 14,
+        align: 'justify',
+        paragraphGap: 8,
+      });
       drawScannedPage(document);
     },
   );

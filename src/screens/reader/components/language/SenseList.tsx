@@ -18,12 +18,10 @@ function countSenses(entries: DictionaryEntry[]): number {
 
 export function SenseList({ entries }: { entries: DictionaryEntry[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
-  const previewEntries = entries
-    .slice(0, PREVIEW_SENSE_COUNTS.length)
-    .map((entry, index) => ({
-      ...entry,
-      senses: entry.senses.slice(0, PREVIEW_SENSE_COUNTS[index]),
-    }));
+  const previewEntries = entries.slice(0, PREVIEW_SENSE_COUNTS.length).map((entry, index) => ({
+    ...entry,
+    senses: entry.senses.slice(0, PREVIEW_SENSE_COUNTS[index]),
+  }));
   const shownEntries = isExpanded ? entries : previewEntries;
 
   return (
