@@ -28,6 +28,7 @@ export function handleInput(
   host: ReaderHostFunctions,
 ): void {
   let hadSelectionOnPress = false;
+  let hasTapTurnedPage = false;
 
   function stepTowardSide(side: 1 | -1): void {
     const direction = navigator.getDirectionForSide(side);
@@ -61,6 +62,7 @@ export function handleInput(
     } else if (hasTextSelection() || openLinkAt(target, host)) {
       return;
     } else if (zone === 'left' || zone === 'right') {
+      hasTapTurnedPage = true;
       stepTowardSide(zone === 'right' ? 1 : -1);
     } else {
       const word = findWordAtPoint(point);
@@ -79,8 +81,16 @@ export function handleInput(
     }
   }
 
+  // The browser would go on to emulate a click and move the caret, during the first frame of the turn.
+  document.addEventListener('touchend', event => {
+    if (hasTapTurnedPage && event.cancelable) {
+      event.preventDefault();
+    }
+  });
+
   recognizeGestures({
     onPress() {
+      hasTapTurnedPage = false;
       hadSelectionOnPress = hasTextSelection();
       host.reportTouch();
       // The touch that pauses auto-scroll does nothing else.
