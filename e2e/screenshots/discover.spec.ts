@@ -24,7 +24,7 @@ test.describe('with the sample library', () => {
     await app.tapControl('tab', 'Discover');
     await captureScreen(page, 'catalogs');
     await app.tapButton(/^Home library/);
-    await page.getByRole('listitem').nth(5).locator('img').waitFor();
+    await page.getByRole('listitem').last().locator('img').waitFor();
     await captureScreen(page, 'catalog');
     await app.tapButton(/^The Salt Orchard/);
     await captureScreen(page, 'catalog-book');
@@ -42,7 +42,7 @@ test.describe('with the sample library', () => {
     await app.tapButton('Back');
     await app.callDevice('setOnline', false);
     await captureScreen(page, 'feeds');
-    await app.tapButton(`Open saved article ${ARTICLE_TITLE}`);
+    await app.getButton(`Open saved article ${ARTICLE_TITLE}`).press('Enter');
     await page
       .getByTitle('Book page')
       .contentFrame()

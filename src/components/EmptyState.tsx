@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
@@ -15,13 +15,19 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** On a shorter window, the illustration would push the buttons off the screen. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 500;
+
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
+  const { height } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={[styles.illustration, { backgroundColor: colors.primaryContainer }]}>
-        <Icon name={icon} size={52} color={colors.onPrimaryContainer} />
-      </View>
+      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+        <View style={[styles.illustration, { backgroundColor: colors.primaryContainer }]}>
+          <Icon name={icon} size={52} color={colors.onPrimaryContainer} />
+        </View>
+      )}
       <SerifTitle role="heading" variant="headlineSmall" style={styles.text}>
         {title}
       </SerifTitle>

@@ -40,7 +40,7 @@ export function usePageSettings(): ReaderPageSettings {
       lineSpacing: preferences.lineSpacing,
       margin: preferences.margin,
       alignment: preferences.alignment,
-      isTwoColumnEnabled: preferences.isTwoColumnEnabled,
+      isTwoColumnEnabled: preferences.isTwoColumnEnabled && !isInterlinear,
       isBionicEnabled: preferences.isBionicEnabled,
       insets: {
         top: Math.round(insets.top + PAGE_MARGIN_HEIGHT),
