@@ -1,6 +1,7 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
 import { scanDocument, type Heading } from './scanDocument';
+import { BookOpenError } from '../bookOpenError';
 import type { BookFile, BookParser, ParserDependencies } from '../bookParser';
 import { decodeMarkup } from '../decodeText';
 import { getHeadingDepths } from '../headingDepths';
@@ -36,6 +37,9 @@ export async function openHtml(
       return ` src="${path}"`;
     },
   );
+  if (markup.trim() === '') {
+    throw new BookOpenError('empty-book', 'HTML file contains only whitespace');
+  }
   const { metadata, headings } = scanDocument(markup);
   const depths = getHeadingDepths(headings.map(heading => heading.level));
   const convertDocument = createSectionConverter({
