@@ -15,7 +15,7 @@ test('each heading has an anchor at its first character', async () => {
 
   const { anchors, text } = await publication.loadSection(0);
 
-  expect(Object.values(anchors).map(offset => text.slice(offset, offset + 3))).toEqual([
+  expect(anchors.map(({ startOffset }) => text.slice(startOffset, startOffset + 3))).toEqual([
     'One',
     'Two',
   ]);
