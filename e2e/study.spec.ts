@@ -45,6 +45,9 @@ async function openWithHighlight(app: AppDriver, reader: ReaderDriver) {
   await app.tapControl('radio', 'Green');
   await expect.poll(() => getDrawnTexts(reader)).toEqual(['c1w1c1w2c1w3']);
   await expect(app.page.getByRole('menu', { name: 'Selected text' })).toBeHidden();
+  // Until the page has cleared its selection, a tap does only that.
+  const body = reader.frame.locator('css:light=body');
+  await expect.poll(() => body.evaluate(() => getSelection()!.type)).not.toBe('Range');
 }
 
 async function openFlashcards(app: AppDriver) {
