@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { HighlightActions } from '@components/PassageActions';
 import { Touchable } from '@components/Touchable';
 import type { Annotation } from '@database/queries/annotations';
-import type { ViewerRect } from '@platform/viewer';
+import type { LocationCause, ViewerRect } from '@platform/viewer';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
@@ -24,8 +24,14 @@ export function HighlightMenu({ highlight, anchor }: HighlightMenuProps): ReactE
   const editNote = (): void => openPanel({ name: 'note', highlight });
 
   useEffect(() => {
-    events.on('location', closePanel);
-    return () => events.off('location', closePanel);
+    // The page also reports its location when it lays out the rest of the chapter.
+    function closeAfterMove({ cause }: { cause: LocationCause }): void {
+      if (cause !== 'layout') {
+        closePanel();
+      }
+    }
+    events.on('location', closeAfterMove);
+    return () => events.off('location', closeAfterMove);
   }, [events, closePanel]);
 
   return (
