@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsRendered } from '@hooks/useIsRendered';
 import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
 
 import { SlidingBar } from './SlidingBar';
@@ -19,7 +18,7 @@ export function BottomDock({ children }: { children: ReactNode }): ReactElement 
   const isChromeVisible = useReaderState(state => state.isChromeVisible);
   const isSearchOpen = useReaderState(state => state.isSearchOpen);
   const insets = useSafeAreaInsets();
-  const marginBottom = useIsRendered(isChromeVisible) ? SPACING.md : insets.bottom + SPACING.xs;
+  const marginBottom = isChromeVisible ? SPACING.md : insets.bottom + SPACING.xs;
 
   return (
     <View style={styles.dock}>

@@ -38,11 +38,13 @@ function AnimatedBar({ edge, isVisible, children }: SlidingBarProps): ReactEleme
     paddingRight: insets.right,
     ...(edge === 'top' ? { paddingTop: insets.top } : { paddingBottom: insets.bottom }),
   };
+  // The controls above the bottom bar drop as it starts to leave, and so uncover the text at once.
+  const isOutOfFlow = edge === 'top' || !isVisible;
 
   return (
     <Animated.View
       aria-hidden={!isVisible}
-      style={[styles.bar, edge === 'top' && styles.top, surfaceStyle, slideStyle]}
+      style={[styles.bar, isOutOfFlow && styles[edge], surfaceStyle, slideStyle]}
     >
       {children}
     </Animated.View>
@@ -52,4 +54,5 @@ function AnimatedBar({ edge, isVisible, children }: SlidingBarProps): ReactEleme
 const styles = StyleSheet.create({
   bar: { boxShadow: SHADOW.floating },
   top: { position: 'absolute', top: 0, right: 0, left: 0 },
+  bottom: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });
