@@ -126,14 +126,18 @@ export class PageScroller {
 
   /** Hides the pages beside the screen from selection and screen readers. It restyles every word. */
   updateInertPages(): void {
-    for (const { element, pageIndex } of this.views) {
-      element.inert = this.settings.isPaged && pageIndex !== this.pageIndex;
+    for (const view of this.views) {
+      view.element.inert = this.isOffScreen(view);
     }
   }
 
   getVisibleViews(): PageView[] {
     const [firstIndex, lastIndex] = this.getVisibleIndexes();
     return this.views.filter(({ pageIndex }) => pageIndex >= firstIndex && pageIndex <= lastIndex);
+  }
+
+  private isOffScreen({ pageIndex }: PageView): boolean {
+    return this.settings.isPaged && pageIndex !== this.pageIndex;
   }
 
   private getVisibleIndexes(): number[] {
@@ -222,7 +226,10 @@ export class PageScroller {
         keptViews.find(view => view.pageIndex === pageIndex) ??
         this.createView(pageIndex, keptViews),
     );
-    this.views.forEach(view => view.setFrame(this.layout.getFrame(view.pageIndex)));
+    for (const view of this.views) {
+      view.setFrame(this.layout.getFrame(view.pageIndex));
+      view.element.classList.toggle('off-screen', this.isOffScreen(view));
+    }
   }
 
   /** A selection runs in document order, so the elements are kept in page order. */

@@ -19,9 +19,10 @@ export interface PageExcerpt {
   text: string;
 }
 
-/** Every word is set at this size and scaled, because Android enforces a minimum font size. */
-const FONT_SIZE_PX = 16;
-const FONT = `${FONT_SIZE_PX}px/1 serif`;
+/** The text is laid out enlarged and then scaled down, because Android enforces a minimum font size. */
+const TEXT_PIXELS_PER_POINT = 4;
+const MEASURING_FONT_SIZE_PX = 100;
+const FONT = `${MEASURING_FONT_SIZE_PX}px serif`;
 const DECORATION_PADDING = 0.6;
 
 const measuringContext = document.createElement('canvas').getContext('2d')!;
@@ -36,15 +37,29 @@ function getRange(
   return { start: { sectionIndex, offset: startOffset }, end: { sectionIndex, offset: endOffset } };
 }
 
+/**
+ * The font size fits the word to its box. A transform on every word would do so exactly, but the
+ * browser would then composite hundreds of paint chunks again for each change to the page.
+ */
 function createWordElement(word: PageWord): HTMLElement {
   const text = getWordText(word);
   const box = rotateBox(word.box, word.rotation);
-  const scaleX = getWidth(box) / (measuringContext.measureText(text).width || 1);
+  const widthEm = measuringContext.measureText(text).width / MEASURING_FONT_SIZE_PX || 1;
+  const [left, top, height, fontSize] = [
+    box.left,
+    box.top,
+    getHeight(box),
+    getWidth(box) / widthEm,
+  ].map(points => Math.round(points * TEXT_PIXELS_PER_POINT));
   const element = document.createElement('span');
   element.className = 'word';
   element.dir = 'auto';
   element.textContent = /\s/.test(word.sectionText[word.endOffset]) ? `${text} ` : text;
-  element.style.transform = `rotate(${word.rotation}deg) translate(${box.left}px, ${box.top}px) scale(${scaleX}, ${getHeight(box) / FONT_SIZE_PX})`;
+  element.style.cssText = `left:${left}px;top:${top}px;font-size:${fontSize}px;line-height:${height}px`;
+  if (word.rotation !== 0) {
+    element.style.transformOrigin = `${-left}px ${-top}px`;
+    element.style.rotate = `${word.rotation}deg`;
+  }
   return element;
 }
 
@@ -62,6 +77,7 @@ export class TextLayer {
     this.wordElements = words.map(createWordElement);
     const container = appendElement(surface, 'text');
     container.style.font = FONT;
+    container.style.scale = String(1 / TEXT_PIXELS_PER_POINT);
     container.append(...this.wordElements);
   }
 

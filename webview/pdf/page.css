@@ -78,13 +78,20 @@ body {
   mix-blend-mode: screen;
 }
 
+.text {
+  position: absolute;
+  transform-origin: 0 0;
+}
+
+/* The frame that shows the next page then paints no word of the previous one. */
+.off-screen .text {
+  content-visibility: hidden;
+}
+
 .word {
   position: absolute;
-  top: 0;
-  left: 0;
   color: transparent;
   white-space: pre;
-  transform-origin: 0 0;
 }
 
 .word::selection {
