@@ -54,6 +54,8 @@ export interface BookParser {
   extractCover(): Promise<string | null>;
   readStructure(): Promise<BookStructure>;
   convertSection(sectionIndex: number): Promise<Section>;
+  /** Converts only the first `sourceLength` characters. For formats whose sections have no size limit. */
+  convertSectionStart?(sectionIndex: number, sourceLength: number): Promise<Section>;
   /** Writes entries of `Section.resourcePaths` to the resource directory. */
   extractResources(resourcePaths: string[]): Promise<void>;
 }

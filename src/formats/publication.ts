@@ -26,6 +26,11 @@ export interface Publication {
   /** Lengths and offsets are estimates for the sections that have not been converted yet. */
   getIndex(): PublicationIndex;
   loadSection(sectionIndex: number): Promise<Section>;
+  /**
+   * Returns the start of a very long section that has not been converted yet, and otherwise null.
+   * It equals the whole section up to its last split point.
+   */
+  loadSectionStart(sectionIndex: number): Promise<Section | null>;
   isSectionConverted(sectionIndex: number): boolean;
   /** Extracts the entries of `resourcePaths` that are not in the resource directory yet. */
   prepareResources(resourcePaths: string[]): Promise<void>;

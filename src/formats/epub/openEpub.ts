@@ -3,6 +3,7 @@ import type { BookFile, BookParser, LinkTarget, ParserDependencies } from '../bo
 import { decodeMarkup, decodeText } from '../decodeText';
 import { createSectionConverter } from '../html/sectionConverter';
 import { encodePathAsUrl, resolveReference } from '../resourcePath';
+import type { Section } from '../section';
 import { findCoverEntryName } from './cover';
 import { deobfuscateFont, readObfuscatedEntries } from './encryption';
 import { readEpubMetadata } from './metadata';
@@ -51,6 +52,12 @@ export async function openEpub(
     return decodeMarkup(await archive.readEntry(item.path));
   }
 
+  async function convertSpineItem(sectionIndex: number, sourceLength?: number): Promise<Section> {
+    const { path, isFixedLayout } = spine[sectionIndex];
+    const markup = (await readSpineMarkup(sectionIndex)).slice(0, sourceLength);
+    return convertDocument({ markup, path, isFixedLayout });
+  }
+
   return {
     readMetadata: async () => readEpubMetadata(document),
 
@@ -70,10 +77,8 @@ export async function openEpub(
       isPageBased: spine.every(item => item.isFixedLayout),
     }),
 
-    async convertSection(sectionIndex) {
-      const { path, isFixedLayout } = spine[sectionIndex];
-      return convertDocument({ markup: await readSpineMarkup(sectionIndex), path, isFixedLayout });
-    },
+    convertSection: sectionIndex => convertSpineItem(sectionIndex),
+    convertSectionStart: convertSpineItem,
 
     async extractResources(resourcePaths) {
       await archive.extractEntries(resourcePaths);

@@ -28,6 +28,9 @@ export interface PublicationDependencies extends ParserDependencies {
 }
 
 const IN_MEMORY_SECTION_COUNT = 8;
+/** A section with a larger source takes long enough to convert that its start is shown first. */
+const LONG_SECTION_SOURCE_SIZE = 300_000;
+const SECTION_START_SOURCE_LENGTH = 60_000;
 
 /** Opens a book through its cache. The book file is parsed only for what the cache lacks. */
 export async function openCachedPublication(
@@ -107,6 +110,20 @@ export async function openCachedPublication(
     return section;
   }
 
+  const convertSectionStart = memoizeAsync(
+    (sectionIndex: number) =>
+      runWithParser(async bookParser =>
+        bookParser.convertSectionStart?.(sectionIndex, SECTION_START_SOURCE_LENGTH),
+      ),
+    1,
+  );
+
+  async function loadSectionStart(sectionIndex: number): Promise<Section | null> {
+    const isLong = outline.structure.sectionSourceSizes[sectionIndex] > LONG_SECTION_SOURCE_SIZE;
+    const isConverted = outline.sectionLengths[sectionIndex] !== null;
+    return isLong && !isConverted ? ((await convertSectionStart(sectionIndex)) ?? null) : null;
+  }
+
   async function collectSectionTexts(signal?: AbortSignal): Promise<string[]> {
     const awaitCheckpoint = createCheckpoint(signal);
     const texts: string[] = [];
@@ -140,6 +157,7 @@ export async function openCachedPublication(
     sectionCount,
     resourceDirectory,
     prepareResources,
+    loadSectionStart,
     getIndex: () => (index ??= buildIndex(outline)),
     loadSection: memoizeAsync(readOrConvertSection, IN_MEMORY_SECTION_COUNT),
     isSectionConverted: sectionIndex => outline.sectionLengths[sectionIndex] !== null,

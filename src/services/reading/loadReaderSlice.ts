@@ -15,12 +15,24 @@ function getVisibleStartOffset(section: Section, { locator, placement }: SliceRe
   return section.splitPoints.findLast(point => point.textOffset <= intervalStart)?.textOffset ?? 0;
 }
 
+/** Returns the start of a long section in place of all of it, if that covers `request`. */
+async function loadSectionForRequest(
+  publication: Publication,
+  { locator, length }: SliceRequest,
+): Promise<Section> {
+  const start = await publication.loadSectionStart(locator.sectionIndex);
+  const coveredLength = start?.splitPoints.at(-1)?.textOffset ?? 0;
+  return start && !start.fixedPageSize && locator.offset + length <= coveredLength
+    ? start
+    : publication.loadSection(locator.sectionIndex);
+}
+
 export async function loadReaderSlice(
   publication: Publication,
   request: SliceRequest,
 ): Promise<ReaderSlice> {
   const { sectionIndex, offset } = request.locator;
-  const section = await publication.loadSection(sectionIndex);
+  const section = await loadSectionForRequest(publication, request);
   await publication.prepareResources(section.resourcePaths);
 
   const { fixedPageSize, stylesheets, text } = section;
