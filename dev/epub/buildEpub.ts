@@ -123,7 +123,7 @@ export function createEpubFiles(options: EpubOptions): EpubFiles {
     mimetype: 'application/epub+zip',
     'META-INF/container.xml':
       '<container xmlns="urn:oasis:names:tc:opendocument:xmlns:container" version="1.0">' +
-      '<rootfiles><rootfile full-path="book/package.opf"/></rootfiles></container>',
+      '<rootfiles><rootfile media-type="application/oebps-package+xml" full-path="book/package.opf"/></rootfiles></container>',
     'book/package.opf': renderPackage(options, Object.keys(contentFiles)),
   };
   for (const [name, content] of Object.entries(contentFiles)) {

@@ -6,6 +6,8 @@ interface Point {
 }
 
 const STEP_COUNT = 8;
+/** A quick tap by a person. Playwright's own taps take no time. */
+const TAP_DURATION_MS = 60;
 
 /** Sends real touch input, which Playwright offers only for taps. */
 export class Finger {
@@ -33,6 +35,12 @@ export class Finger {
 
   async releaseTouch() {
     await this.dispatchTouch('touchEnd', []);
+  }
+
+  async tapAt(point: Point) {
+    await this.pressAt(point);
+    await this.page.waitForTimeout(TAP_DURATION_MS);
+    await this.releaseTouch();
   }
 
   async swipeBetween(start: Point, end: Point) {

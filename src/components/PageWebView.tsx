@@ -15,8 +15,8 @@ interface PageWebViewProps<PageFunctions extends object> {
   /** The page's directory under `webview/`. */
   pageName: string;
   label: string;
-  /** Read when the page connects, so they must not depend on state that changes later. */
-  hostFunctions: object;
+  /** Read when the page connects. Later ones are assigned to the connection's `$functions`. */
+  hostFunctions?: object;
   /** Page functions whose result is not awaited. A call to one never rejects. */
   eventNames?: (keyof PageFunctions)[];
   /** Called with the page's functions each time it has loaded, and with null when it is gone. */
@@ -56,7 +56,7 @@ export function PageWebView<PageFunctions extends object>({
     } else if (message === PAGE_READY_MESSAGE) {
       const postMessage = (data: string): void => webViewRef.current?.postMessage(data);
       disconnectPage();
-      channelRef.current = createRpcChannel(hostFunctions, postMessage, eventNames);
+      channelRef.current = createRpcChannel({ ...hostFunctions }, postMessage, eventNames);
       onConnectionChange(channelRef.current.remote);
     } else {
       channelRef.current?.receiveMessage(message);

@@ -6,6 +6,7 @@ import { isLocatorInRange, type Locator } from '@formats/locator';
 import type { LayoutSettings } from '@platform/rpc/readerPage';
 import type { LocationCause, Placement, TurnDirection, ViewerLocation } from '@platform/viewer';
 
+import { loadReadingFont } from './content/loadReadingFont';
 import type { Layout, LayoutContext } from './layout';
 import { PagedLayout } from './paged/PagedLayout';
 import { ScrollLayout } from './scroll/ScrollLayout';
@@ -21,6 +22,9 @@ export class Navigator {
   /** Null until the first page is laid out. */
   layout: Layout | null = null;
   context: LayoutContext;
+  private readonly abortController = new AbortController();
+  /** Aborted when the book is closed. */
+  readonly signal = this.abortController.signal;
   private readonly mutex = new Mutex();
   /** The text that a new layout puts first. Only the user's own moves change it. */
   private anchor: Locator;
@@ -29,13 +33,24 @@ export class Navigator {
   constructor(context: LayoutContext, locator: Locator) {
     this.context = context;
     this.anchor = locator;
-    window.addEventListener('resize', () => this.updateLayout(this.context.settings));
+    window.addEventListener('resize', () => this.updateLayout(this.context.settings), {
+      signal: this.signal,
+    });
+  }
+
+  closeBook(): void {
+    this.abortController.abort();
+    this.events.all.clear();
+    this.mutex.cancel();
+    this.layout?.disposeLayout();
+    this.layout = null;
   }
 
   /** Lays the text out again if `settings` or the viewport differ from the current layout's. */
   updateLayout(settings: LayoutSettings): void {
     this.context = { ...this.context, settings };
     this.enqueueOperation(async () => {
+      await loadReadingFont(this.context.settings);
       const { context, anchor } = this;
       const layoutInputs = [context.settings, innerWidth, innerHeight];
       if (
@@ -49,6 +64,10 @@ export class Navigator {
         context.settings.mode === 'paged'
           ? await PagedLayout.createLayout(context, anchor)
           : await ScrollLayout.createLayout(context, anchor, () => this.emitLocation('move'));
+      if (this.signal.aborted) {
+        layout.disposeLayout();
+        return;
+      }
       this.layout?.disposeLayout();
       this.layout = layout;
       this.appliedLayoutInputs = layoutInputs;

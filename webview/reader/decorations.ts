@@ -74,5 +74,9 @@ export function setDecorations(groupName: string, decorations: Decoration[]): vo
   }
 }
 
+export function clearDecorations(): void {
+  groupsByName.forEach((_group, groupName) => setDecorations(groupName, []));
+}
+
 viewEvents.on('mount', view => groupsByName.forEach(group => drawGroup(group, view)));
 viewEvents.on('unmount', view => groupsByName.forEach(group => eraseGroup(group, view)));

@@ -1,20 +1,18 @@
 import './page.css';
 
 import type {
-  LayoutSettings,
   ReaderHostFunctions,
   ReaderPageFunctions,
   ReaderPageSettings,
-  ReaderSlice,
-  SliceRequest,
 } from '@platform/rpc/readerPage';
 
 import { connectToHost } from '../bridge';
 import { AutoScroller } from './aids/AutoScroller';
 import { FocusMode } from './aids/FocusMode';
 import { Ruler } from './aids/Ruler';
-import { setDarkTheme } from './content/stylesheets';
-import { setDecorations } from './decorations';
+import { clearPublisherStylesheets, setDarkTheme } from './content/stylesheets';
+import { createSliceLoader } from './createSliceLoader';
+import { clearDecorations, setDecorations } from './decorations';
 import { clearTextSelection } from './input/domSelection';
 import { handleInput, type ReaderParts } from './input/handleInput';
 import { trackSelection } from './input/trackSelection';
@@ -24,21 +22,10 @@ const SELECTION_ALPHA_HEX = '55';
 
 /** Set by `openBook`, which the app calls before any other function. */
 let parts: ReaderParts;
+const base = document.head.appendChild(document.createElement('base'));
 
 function runAfterPaint(callback: () => void): void {
   requestAnimationFrame(() => setTimeout(callback, 1));
-}
-
-/** Loading the font beforehand saves a layout in the fallback font. */
-function preloadFont({ fontFamily }: LayoutSettings): Promise<unknown> {
-  const styles = fontFamily ? ['normal', 'italic'] : [];
-  return Promise.allSettled(styles.map(style => document.fonts.load(`${style} 1em ${fontFamily}`)));
-}
-
-async function loadSlice(request: SliceRequest): Promise<ReaderSlice> {
-  const { settings } = parts.navigator.context;
-  const [slice] = await Promise.all([host.loadSlice(request), preloadFont(settings)]);
-  return slice;
 }
 
 function applySettings(settings: ReaderPageSettings): void {
@@ -59,14 +46,13 @@ function applySettings(settings: ReaderPageSettings): void {
 
 const pageFunctions: ReaderPageFunctions = {
   openBook(book, settings, locator) {
-    const base = document.createElement('base');
     base.href = `${book.resourceDirectoryUri}/`;
-    document.head.append(base);
     document.documentElement.lang = book.language ?? '';
 
+    const loadSlice = createSliceLoader(host, locator);
     const navigator = new Navigator({ book, settings: settings.layout, loadSlice }, locator);
     navigator.events.on('location', ({ location, cause }) =>
-      runAfterPaint(() => host.reportLocation(location, cause)),
+      runAfterPaint(() => navigator.signal.aborted || host.reportLocation(location, cause)),
     );
     navigator.events.on('error', error => host.reportError(String(error)));
     parts = {
@@ -78,8 +64,13 @@ const pageFunctions: ReaderPageFunctions = {
     handleInput(parts, host);
     trackSelection(navigator, host.reportSelection);
     applySettings(settings);
-    // A preloaded page may have no size yet, but its font and resources can be prepared.
-    void loadSlice({ locator, placement: 'top', length: 1 }).catch(() => {});
+  },
+  closeBook() {
+    parts.navigator.closeBook();
+    parts.ruler.setEnabled(false);
+    parts.autoScroller.setSpeed(null);
+    clearDecorations();
+    clearPublisherStylesheets();
   },
   applySettings,
   setDecorations,

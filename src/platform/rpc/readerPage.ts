@@ -77,6 +77,8 @@ export interface ReaderSlice extends SectionSlice {
 
 export interface ReaderPageFunctions extends Viewer {
   openBook(book: ReaderBook, settings: ReaderPageSettings, locator: Locator): void;
+  /** Empties the page, which can then open another book. */
+  closeBook(): void;
   applySettings(settings: ReaderPageSettings): void;
   /** Replaces the decorations of `group`. Groups that are first set later are drawn on top. */
   setDecorations(group: string, decorations: Decoration[]): void;
@@ -85,6 +87,7 @@ export interface ReaderPageFunctions extends Viewer {
 export const READER_PAGE_EVENT_NAMES: (keyof ReaderPageFunctions)[] = [
   'applySettings',
   'clearSelection',
+  'closeBook',
   'goToLocator',
   'openBook',
   'revealLocator',

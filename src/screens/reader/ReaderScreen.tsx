@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import type { StoredLocator } from '@formats/locator';
 import type { RootScreenProps } from '@navigators/routes';
 
 import { DownloadGate } from './components/DownloadGate';
 import { OpenFailure } from './components/OpenFailure';
-import { PageSkeleton } from './components/PageSkeleton';
 import { ReaderContent } from './components/ReaderContent';
 import { ReaderThemeProvider } from './components/ReaderThemeProvider';
 import { ReaderContext } from './hooks/useReader';
@@ -13,35 +11,19 @@ import { useReaderControllerQuery } from './hooks/useReaderControllerQuery';
 
 export function ReaderScreen({ route }: RootScreenProps<'Reader'>): ReactElement {
   const { bookId, passage } = route.params;
+  const { data: reader = null, error, refetch } = useReaderControllerQuery(bookId, passage);
+
   return (
     <ReaderThemeProvider>
-      {bookId !== null && (
-        <Reader key={JSON.stringify([bookId, passage])} bookId={bookId} passage={passage} />
+      {error && bookId !== null ? (
+        <DownloadGate bookId={bookId} onDownloaded={refetch}>
+          <OpenFailure bookId={bookId} error={error} onRetry={refetch} />
+        </DownloadGate>
+      ) : (
+        <ReaderContext value={reader}>
+          <ReaderContent />
+        </ReaderContext>
       )}
     </ReaderThemeProvider>
-  );
-}
-
-function Reader({ bookId, passage }: { bookId: string; passage?: StoredLocator }): ReactElement {
-  const controllerQuery = useReaderControllerQuery(bookId, passage);
-
-  if (controllerQuery.isPending) {
-    return <PageSkeleton />;
-  }
-  if (controllerQuery.isError) {
-    return (
-      <DownloadGate bookId={bookId} onDownloaded={controllerQuery.refetch}>
-        <OpenFailure
-          bookId={bookId}
-          error={controllerQuery.error}
-          onRetry={controllerQuery.refetch}
-        />
-      </DownloadGate>
-    );
-  }
-  return (
-    <ReaderContext value={controllerQuery.data}>
-      <ReaderContent />
-    </ReaderContext>
   );
 }

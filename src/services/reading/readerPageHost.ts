@@ -49,7 +49,7 @@ export function createReaderHostFunctions(
   };
 }
 
-/** Opens the book in a page that has just loaded, and makes that page the reader's viewer. */
+/** Opens the book in an empty page, and makes that page the reader's viewer. */
 export function attachReaderPage(
   page: ReaderPageFunctions,
   { book, publication, store }: ReaderController,
@@ -67,6 +67,7 @@ export function attachReaderPage(
   const unsubscribe = subscribeToDecorations(store, page.setDecorations);
   return () => {
     unsubscribe();
+    page.closeBook();
     store.setState({ viewer: null, selection: null });
   };
 }

@@ -52,6 +52,13 @@ const getPublisherStylesheet = memoize((css: string): CSSStyleSheet => {
   return stylesheet;
 });
 
+/** A stylesheet's URLs were resolved against the directory of the book that was open. */
+export function clearPublisherStylesheets(): void {
+  getPublisherStylesheet.cache.clear?.();
+  schemeDependentSources.clear();
+  document.adoptedStyleSheets = [];
+}
+
 export function getSliceStylesheets({ stylesheets, fixedPageSize }: ReaderSlice): CSSStyleSheet[] {
   return [
     ...(fixedPageSize ? [fixedPageStylesheet] : [reflowableStylesheet, darkThemeStylesheet]),

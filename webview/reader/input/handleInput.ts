@@ -4,7 +4,7 @@ import type { TextSelection } from '@platform/viewer';
 
 import { clearTextSelection, hasTextSelection } from './domSelection';
 import { openImageAt, openLinkAt } from './links';
-import { isPageTurnSwipe, recognizeGestures } from './recognizeGestures';
+import { isPageTurnSwipe, recognizeGestures, type GestureHandlers } from './recognizeGestures';
 import type { AutoScroller } from '../aids/AutoScroller';
 import type { FocusMode } from '../aids/FocusMode';
 import type { Ruler } from '../aids/Ruler';
@@ -27,6 +27,7 @@ export function handleInput(
   { navigator, ruler, focusMode, autoScroller }: ReaderParts,
   host: ReaderHostFunctions,
 ): void {
+  const { signal } = navigator;
   let hadSelectionOnPress = false;
   let hasTapTurnedPage = false;
 
@@ -82,13 +83,13 @@ export function handleInput(
   }
 
   // The browser would go on to emulate a click and move the caret, during the first frame of the turn.
-  document.addEventListener('touchend', event => {
+  function preventEmulatedClick(event: TouchEvent): void {
     if (hasTapTurnedPage && event.cancelable) {
       event.preventDefault();
     }
-  });
+  }
 
-  recognizeGestures({
+  const gestureHandlers: GestureHandlers = {
     onPress() {
       hasTapTurnedPage = false;
       hadSelectionOnPress = hasTextSelection();
@@ -105,7 +106,7 @@ export function handleInput(
     },
     onHorizontalRelease: handleRelease,
     onVerticalDrag: point => ruler.moveToPoint(point),
-  });
+  };
 
   const keyActions: Record<string, (() => void) | undefined> = {
     ArrowLeft: () => stepTowardSide(-1),
@@ -113,5 +114,8 @@ export function handleInput(
     PageUp: () => navigator.turnPage(-1),
     PageDown: () => navigator.turnPage(1),
   };
-  document.addEventListener('keydown', event => keyActions[event.key]?.());
+
+  recognizeGestures(gestureHandlers, signal);
+  document.addEventListener('touchend', preventEmulatedClick, { signal });
+  document.addEventListener('keydown', event => keyActions[event.key]?.(), { signal });
 }

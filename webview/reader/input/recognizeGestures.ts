@@ -47,17 +47,17 @@ export function isPageTurnSwipe(distanceX: number, velocityX: number): boolean {
 }
 
 /** Recognizes taps and drags. A long press is left to the browser, which selects text. */
-export function recognizeGestures(handlers: GestureHandlers): void {
+export function recognizeGestures(handlers: GestureHandlers, signal?: AbortSignal): void {
   let gesture: Gesture | null = null;
 
-  document.addEventListener('pointerdown', event => {
+  function handlePointerDown(event: PointerEvent): void {
     if (event.isPrimary) {
       const target = event.composedPath()[0] as Element;
       gesture = handlers.onPress() ? null : { samples: [createSample(event)], target, axis: null };
     }
-  });
+  }
 
-  document.addEventListener('pointermove', event => {
+  function handlePointerMove(event: PointerEvent): void {
     if (!gesture || !event.isPrimary) {
       return;
     }
@@ -77,9 +77,9 @@ export function recognizeGestures(handlers: GestureHandlers): void {
     } else if (gesture.axis === 'vertical') {
       handlers.onVerticalDrag?.(sample);
     }
-  });
+  }
 
-  document.addEventListener('pointerup', event => {
+  function handlePointerUp(event: PointerEvent): void {
     if (!gesture || !event.isPrimary) {
       return;
     }
@@ -91,12 +91,17 @@ export function recognizeGestures(handlers: GestureHandlers): void {
     } else if (!axis && sample.timeMs - samples[0].timeMs < LONG_PRESS_DURATION_MS) {
       handlers.onTap(sample, target);
     }
-  });
+  }
 
-  document.addEventListener('pointercancel', () => {
+  function handlePointerCancel(): void {
     if (gesture?.axis === 'horizontal') {
       handlers.onHorizontalRelease(0, 0);
     }
     gesture = null;
-  });
+  }
+
+  document.addEventListener('pointerdown', handlePointerDown, { signal });
+  document.addEventListener('pointermove', handlePointerMove, { signal });
+  document.addEventListener('pointerup', handlePointerUp, { signal });
+  document.addEventListener('pointercancel', handlePointerCancel, { signal });
 }

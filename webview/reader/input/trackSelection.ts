@@ -16,6 +16,7 @@ export function trackSelection(
   navigator: Navigator,
   onChange: (selection: TextSelection | null) => void,
 ): void {
+  const { signal } = navigator;
   let previousSelection: TextSelection | null = null;
   let reportedSelection: TextSelection | null = null;
 
@@ -32,7 +33,7 @@ export function trackSelection(
     EDGE_HOLD_DURATION_MS,
   );
 
-  document.addEventListener('selectionchange', () => {
+  function handleSelectionChange(): void {
     const selection = readTextSelection();
     if (isEqual(selection?.range, previousSelection?.range)) {
       return;
@@ -45,11 +46,12 @@ export function trackSelection(
       turnAfterHold(direction);
     }
     reportSelection();
-  });
+  }
 
+  document.addEventListener('selectionchange', handleSelectionChange, { signal });
   // Android sends no touch events during a handle drag, and contextmenu when the handle is released.
   for (const eventName of ['contextmenu', 'pointerup', 'touchend']) {
-    document.addEventListener(eventName, () => turnAfterHold.cancel());
+    document.addEventListener(eventName, () => turnAfterHold.cancel(), { signal });
   }
   navigator.events.on('location', () => reportSelection());
 }

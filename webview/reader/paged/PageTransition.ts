@@ -1,3 +1,5 @@
+import { pick } from 'lodash-es';
+
 import type { PageAnimation } from '@platform/rpc/readerPage';
 
 import type { Page } from './PageLoader';
@@ -43,8 +45,12 @@ export class PageTransition {
     this.drawFraction(this.fraction);
     const distance = Math.abs(fraction - this.fraction);
     const duration = Math.max(MIN_DURATION_MS, FULL_DURATION_MS * distance);
-    this.animations = this.getFrame(fraction).map(([element, { transform, opacity }]) =>
-      element.animate({ transform, opacity }, { duration, easing: EASING, fill: 'forwards' }),
+    this.animations = this.getFrame(fraction).map(([element, style]) =>
+      element.animate(pick(style, 'transform', 'opacity'), {
+        duration,
+        easing: EASING,
+        fill: 'forwards',
+      }),
     );
     await Promise.allSettled(this.animations.map(animation => animation.finished));
   }
@@ -60,7 +66,7 @@ export class PageTransition {
     const { from, to, animation, isForward, screenDirection } = this.options;
     if (to.view === from.view) {
       const transform = from.view.getPageTransform(from.index + (to.index - from.index) * fraction);
-      return [[from.view.content.host, { transform, opacity: '1' }]];
+      return [[from.view.content.host, { transform }]];
     }
 
     const lower = { zIndex: '2', opacity: '1', transform: 'none' };

@@ -198,6 +198,8 @@ export class PagedLayout implements Layout {
     } else if (!cursor.hasNeighbor(-1)) {
       await cursor.loadNeighbor(-1);
     } else {
+      // The next turn reports the end of the next page, which takes a search through the text.
+      view.getPageStartOffset(cursor.page.index + 2);
       return false;
     }
     return true;

@@ -15,12 +15,15 @@ export interface BookSelection {
   clearSelection(): void;
 }
 
+/** One instance, so that clearing an empty selection renders nothing. */
+const NO_IDS: string[] = [];
+
 /** Selects among the books that match `criteria`, loaded or not. Leaving the screen ends it. */
 export function useBookSelection(criteria: BookCriteria): BookSelection {
   const navigation = useNavigation();
   const { database } = useServices();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  useEffect(() => navigation.addListener('blur', () => setSelectedIds([])), [navigation]);
+  const [selectedIds, setSelectedIds] = useState(NO_IDS);
+  useEffect(() => navigation.addListener('blur', () => setSelectedIds(NO_IDS)), [navigation]);
 
   const loadIds = (furtherCriteria?: BookCriteria): Promise<string[]> =>
     listBookIds(database, { criteria: { ...criteria, ...furtherCriteria }, sortKey: 'series' });
@@ -34,6 +37,6 @@ export function useBookSelection(criteria: BookCriteria): BookSelection {
       );
     },
     selectAllBooks: async () => setSelectedIds(await loadIds()),
-    clearSelection: () => setSelectedIds([]),
+    clearSelection: () => setSelectedIds(NO_IDS),
   };
 }

@@ -1,66 +1,51 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { use, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SnackbarHost } from '@components/SnackbarHost';
 import { getBookKind } from '@formats/bookFormat';
+import { useDebouncedValue } from '@hooks/useDebouncedValue';
 
 import { useHasOpened } from '../hooks/useHasOpened';
-import { useReader, useReaderState } from '../hooks/useReader';
-import { useReaderLifecycle } from '../hooks/useReaderLifecycle';
-import { useReadingSession } from '../hooks/useReadingSession';
-import { AnnotationLayer } from './annotations/AnnotationLayer';
-import { BottomDock } from './chrome/BottomDock';
-import { TopBar } from './chrome/TopBar';
-import { BrightnessSwipe } from './comfort/BrightnessSwipe';
+import { ReaderContext, useOptionalReaderState } from '../hooks/useReader';
 import { DeviceSettings } from './comfort/DeviceSettings';
-import { useTapToDefine } from './language/useTapToDefine';
 import { ContentsDrawer } from './navigation/ContentsDrawer';
 import { PageSkeleton } from './PageSkeleton';
+import { ReaderLayers } from './ReaderLayers';
 import { ReaderPanels } from './ReaderPanels';
 import { READER_PARTS } from './readerParts';
-import { BookSearch } from './search/BookSearch';
 
+/** Most books open sooner, and drawing a skeleton would only delay them. */
+const SKELETON_DELAY_MS = 300;
+
+/** Without a book it holds an empty text viewer, so that the next book finds its page loaded. */
 export function ReaderContent(): ReactElement {
-  const { book } = useReader();
-  const { Viewer, hasText } = READER_PARTS[getBookKind(book.format)];
-  const isLoading = useReaderState(state => state.location === null);
-  const hasOpened = useHasOpened();
+  const reader = use(ReaderContext);
+  const { Viewer, hasText } = READER_PARTS[reader ? getBookKind(reader.book.format) : 'text'];
   const insets = useSafeAreaInsets();
 
   return (
     // Sheets and dialogs render in this host, inside the reader's context.
     <Portal.Host>
-      <DeviceSettings />
+      {reader && <DeviceSettings />}
       <ContentsDrawer>
-        {isLoading && hasText && <PageSkeleton />}
+        {hasText && <LoadingState />}
         <Viewer />
-        {hasOpened && <ReaderLayers />}
+        {reader && <OpenedLayers />}
       </ContentsDrawer>
-      <ReaderPanels />
+      {reader && <ReaderPanels />}
       <SnackbarHost bottomOffset={insets.bottom} />
     </Portal.Host>
   );
 }
 
-/** The features over the page, from back to front. */
-function ReaderLayers(): ReactElement {
-  const { book, publication } = useReader();
-  const { Controls, hasText, canAutoScroll } = READER_PARTS[getBookKind(book.format)];
-  const isSearchOpen = useReaderState(state => state.isSearchOpen);
-  useReaderLifecycle();
-  useReadingSession();
-  useTapToDefine();
+function LoadingState(): ReactElement | null {
+  const hasPage = useOptionalReaderState(state => state.location !== null);
+  const isLoading = useIsFocused() && !hasPage;
+  return useDebouncedValue(isLoading, SKELETON_DELAY_MS) && isLoading ? <PageSkeleton /> : null;
+}
 
-  return (
-    <>
-      <BrightnessSwipe />
-      <TopBar hasText={hasText && !publication.structure.isScan} canAutoScroll={canAutoScroll} />
-      <BottomDock>
-        <Controls />
-      </BottomDock>
-      <AnnotationLayer />
-      {isSearchOpen && <BookSearch />}
-    </>
-  );
+function OpenedLayers(): ReactElement | null {
+  return useHasOpened() ? <ReaderLayers /> : null;
 }

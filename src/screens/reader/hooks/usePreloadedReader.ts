@@ -32,8 +32,10 @@ export function usePreloadedReader(): void {
     if (isReaderOpen) {
       return;
     }
-    // An outdated page is dropped at once, so that it cannot be opened during the delay.
-    navigation.preload('Reader', { bookId: null });
+    // An outdated book is closed at once, so that it cannot be opened during the delay.
+    if (navigation.getState().preloadedRoutes.length > 0) {
+      navigation.preload('Reader', { bookId: null });
+    }
     const timer = setTimeout(() => navigation.preload('Reader', { bookId }), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [navigation, isReaderOpen, bookId, revision]);

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import type { StoredLocator } from '@formats/locator';
@@ -8,14 +8,17 @@ import { createReaderController, type ReaderController } from '@services/reading
 
 /** Opens the book. The controller belongs to the calling component and is never shared. */
 export function useReaderControllerQuery(
-  bookId: string,
+  bookId: string | null,
   passage: StoredLocator | undefined,
 ): UseQueryResult<ReaderController> {
   const services = useServices();
   return useQuery({
-    queryKey: ['readerController', useId()],
-    queryFn: async () =>
-      createReaderController(await loadReaderStart(bookId, passage, services), services),
+    queryKey: ['readerController', useId(), bookId, passage],
+    queryFn:
+      bookId === null
+        ? skipToken
+        : async () =>
+            createReaderController(await loadReaderStart(bookId, passage, services), services),
     gcTime: 0,
     structuralSharing: false,
   });

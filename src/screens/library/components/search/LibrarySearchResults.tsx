@@ -7,6 +7,7 @@ import { ErrorState } from '@components/ErrorState';
 import { ListSkeleton } from '@components/ListSkeleton';
 import { SectionHeading } from '@components/Typography';
 import { useRecentBooksQuery } from '@hooks/useBooks';
+import { useDebouncedValue } from '@hooks/useDebouncedValue';
 import { AnnotationPreview } from '@screens/book/components/AnnotationPreview';
 import { useAnnotationPreview } from '@screens/book/hooks/useAnnotationPreview';
 import { foldText } from '@services/search/foldText';
@@ -16,7 +17,6 @@ import { SPACING } from '@theme/tokens';
 import { BookPassages } from './BookPassages';
 import { BookResults, MAX_BOOK_RESULT_COUNT } from './BookResults';
 import { IndexNotice } from './IndexNotice';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIndexedBooksQuery } from '../../hooks/usePassageSearch';
 
 const PASSAGE_SEARCH_DELAY_MS = 200;

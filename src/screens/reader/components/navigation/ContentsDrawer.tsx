@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
 
 import { ContentsList } from './ContentsList';
-import { useReader, useReaderState } from '../../hooks/useReader';
+import { ReaderContext, useOptionalReaderState, useReader } from '../../hooks/useReader';
 import { DrawerTabs } from '../annotations/DrawerTabs';
 
 const MAX_WIDTH = 380;
@@ -21,8 +21,9 @@ const WIDTH_FRACTION = 0.86;
 
 export function ContentsDrawer({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useAppTheme();
-  const { closePanel } = useReader();
-  const isOpen = useReaderState(state => state.panel?.name === 'contents');
+  const reader = use(ReaderContext);
+  const isOpen = useOptionalReaderState(state => state.panel?.name) === 'contents';
+  const closePanel = (): void => reader?.closePanel();
   const isRendered = useIsRendered(isOpen);
   const width = Math.min(MAX_WIDTH, useSafeAreaFrame().width * WIDTH_FRACTION);
   useBackButton(closePanel, isOpen);
@@ -38,7 +39,7 @@ export function ContentsDrawer({ children }: { children: ReactNode }): ReactElem
       drawerStyle={[styles.drawer, { width, backgroundColor: colors.card }]}
       overlayStyle={{ backgroundColor: colors.backdrop }}
       overlayAccessibilityLabel={getMessage('common.close')}
-      renderDrawerContent={() => isRendered && <DrawerContent />}
+      renderDrawerContent={() => reader && isRendered && <DrawerContent />}
     >
       {children}
     </Drawer>
