@@ -12,6 +12,8 @@ export interface Anchor extends TextRange {
 export interface SplitPoint {
   textOffset: number;
   markupOffset: number;
+  /** The number of elements that start before this position. */
+  elementCount: number;
   /** Start tags of the elements that are open at this position. */
   openingMarkup: string;
   /** End tags of the same elements. */

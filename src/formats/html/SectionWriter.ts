@@ -58,6 +58,7 @@ export class SectionWriter {
   private readonly splitPoints: SplitPoint[] = [];
   private markupLength = 0;
   private textLength = 0;
+  private elementCount = 0;
   private lastSplitOffset = 0;
   private isAtLineStart = true;
   private isAfterSpace = false;
@@ -75,6 +76,7 @@ export class SectionWriter {
 
     const startTag = serializeStartTag(name, element.attributes);
     this.appendMarkup(startTag);
+    this.elementCount += 1;
     this.openElements.push({
       ...element,
       startTag,
@@ -154,7 +156,7 @@ export class SectionWriter {
       splitPoints: this.splitPoints
         .filter(point => point.textOffset < this.textLength)
         .map(point => ({
-          textOffset: point.textOffset,
+          ...point,
           markupOffset: prefix.length + point.markupOffset,
           openingMarkup: prefix + point.openingMarkup,
           closingMarkup: point.closingMarkup + suffix,
@@ -179,6 +181,7 @@ export class SectionWriter {
     this.splitPoints.push({
       textOffset: this.textLength,
       markupOffset: this.markupLength,
+      elementCount: this.elementCount,
       openingMarkup: this.openElements.map(element => element.startTag).join(''),
       closingMarkup: this.openElements.reduce((markup, { name }) => `</${name}>${markup}`, ''),
     });

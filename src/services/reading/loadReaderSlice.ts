@@ -4,6 +4,8 @@ import type { ReaderSlice, SliceRequest } from '@platform/rpc/readerPage';
 
 /** Pagination restarts at multiples of this many characters, which bounds the text laid out. */
 const PAGINATION_INTERVAL = 32_000;
+/** It also restarts at multiples of this many elements, which formulas reach first. */
+const PAGINATION_ELEMENT_INTERVAL = 2000;
 
 function getVisibleStartOffset(section: Section, { locator, placement }: SliceRequest): number {
   const lastOffset = section.text.trimEnd().length - 1;
@@ -11,8 +13,14 @@ function getVisibleStartOffset(section: Section, { locator, placement }: SliceRe
     return locator.offset;
   }
   const offset = Math.min(locator.offset, section.text.length);
-  const intervalStart = offset - (offset % PAGINATION_INTERVAL);
-  return section.splitPoints.findLast(point => point.textOffset <= intervalStart)?.textOffset ?? 0;
+  const precedingPoints = section.splitPoints.filter(point => point.textOffset <= offset);
+  const elementCount = precedingPoints.at(-1)?.elementCount ?? 0;
+  const startOffset = offset - (offset % PAGINATION_INTERVAL);
+  const startElementCount = elementCount - (elementCount % PAGINATION_ELEMENT_INTERVAL);
+  const start = precedingPoints.findLast(
+    point => point.textOffset <= startOffset || point.elementCount <= startElementCount,
+  );
+  return start?.textOffset ?? 0;
 }
 
 /** Returns the start of a long section in place of all of it, if that covers `request`. */

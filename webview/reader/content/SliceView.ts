@@ -61,6 +61,14 @@ export class SliceView {
     return this.slice.endOffset === this.slice.sectionLength;
   }
 
+  get textLength(): number {
+    return this.index.endOffset - this.index.startOffset;
+  }
+
+  get elementCount(): number {
+    return this.root.querySelectorAll('*').length;
+  }
+
   getLocator(offset: number): Locator {
     return { sectionIndex: this.slice.sectionIndex, offset };
   }

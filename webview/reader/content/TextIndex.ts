@@ -11,14 +11,23 @@ export interface TextEntry {
   endOffset: number;
 }
 
-function filterNode(node: Node): number {
-  if (!(node instanceof Element)) {
-    return NodeFilter.FILTER_ACCEPT;
+/** Recursion, because a TreeWalker with a filter is several times slower. */
+function collectTextNodes(parent: Element, nodes: (Text | Element)[] = []): (Text | Element)[] {
+  for (let node = parent.firstChild; node; node = node.nextSibling) {
+    if (node instanceof Text) {
+      nodes.push(node);
+    } else if (node instanceof Element && !isExcluded(node)) {
+      if (ATOMIC_ELEMENTS.has(node.localName)) {
+        nodes.push(node);
+      }
+      collectTextNodes(node, nodes);
+    }
   }
-  if (node.hasAttribute(GENERATED_ATTRIBUTE) || node.hasAttribute('data-trimmed')) {
-    return NodeFilter.FILTER_REJECT;
-  }
-  return ATOMIC_ELEMENTS.has(node.localName) ? NodeFilter.FILTER_ACCEPT : NodeFilter.FILTER_SKIP;
+  return nodes;
+}
+
+function isExcluded(element: Element): boolean {
+  return element.hasAttribute(GENERATED_ATTRIBUTE) || element.hasAttribute('data-trimmed');
 }
 
 /** Maps between offsets in a section's plain text and positions in the DOM of a slice. */
@@ -30,10 +39,7 @@ export class TextIndex {
   private readonly entryStartOffsets: number[];
 
   constructor(root: Element, startOffset: number) {
-    const nodeTypes = NodeFilter.SHOW_ELEMENT | NodeFilter.SHOW_TEXT;
-    const walker = document.createTreeWalker(root, nodeTypes, filterNode);
-    while (walker.nextNode()) {
-      const node = walker.currentNode as Text | Element;
+    for (const node of collectTextNodes(root)) {
       const entryStartOffset = startOffset + this.text.length;
       this.text += node instanceof Text ? node.data : ' ';
       const endOffset = startOffset + this.text.length;

@@ -1,3 +1,5 @@
+import { clamp } from 'lodash-es';
+
 import type { Locator } from '@formats/locator';
 import type { Placement, TurnDirection } from '@platform/viewer';
 
@@ -11,6 +13,8 @@ export interface Page {
 
 /** The character count of a view that is prepared ahead. Most chapters are shorter. */
 const FULL_VIEW_LENGTH = 32_000;
+/** Formulas have an element for almost every character, so they get shorter views. */
+const FULL_VIEW_ELEMENT_COUNT = 3000;
 
 /** Lays out views. Layout time grows with the text, so a page that is needed now gets little. */
 export class PageLoader {
@@ -55,22 +59,31 @@ export class PageLoader {
       ? { sectionIndex: sectionIndex + 1, offset: 0 }
       : { sectionIndex, offset: view.endOffset };
     const isInBook = next.sectionIndex < this.context.book.sectionCount;
-    return isInBook ? this.loadPageWithLength(next, 'top', FULL_VIEW_LENGTH) : null;
+    return isInBook ? this.loadPageWithLength(next, 'top', this.getFullLength(view)) : null;
   }
 
   canExtendView({ content }: PagedView): boolean {
-    const { startOffset, endOffset } = content.index;
-    return !content.isSectionEnd && endOffset - startOffset < FULL_VIEW_LENGTH;
+    return (
+      !content.isSectionEnd &&
+      content.textLength < FULL_VIEW_LENGTH &&
+      content.elementCount < FULL_VIEW_ELEMENT_COUNT / 2
+    );
   }
 
   /** Returns a longer view that begins with the same pages as `view`. */
-  async loadExtendedView({ content }: PagedView): Promise<PagedView> {
-    const start = content.getLocator(content.index.startOffset);
-    return (await this.loadPageWithLength(start, 'top', FULL_VIEW_LENGTH)).view;
+  async loadExtendedView(view: PagedView): Promise<PagedView> {
+    const start = view.content.getLocator(view.content.index.startOffset);
+    return (await this.loadPageWithLength(start, 'top', this.getFullLength(view))).view;
   }
 
   cloneView({ content }: PagedView): Promise<PagedView> {
     return PagedView.createView(content.slice, this.context.settings, this.container);
+  }
+
+  /** Returns the character count of a full view whose markup is as dense as that of `view`. */
+  private getFullLength({ content }: PagedView): number {
+    const length = Math.ceil((FULL_VIEW_ELEMENT_COUNT * content.textLength) / content.elementCount);
+    return clamp(length, estimateScreenLength(this.context.settings), FULL_VIEW_LENGTH);
   }
 
   private async loadPageWithLength(

@@ -14,6 +14,14 @@ const TWO_COLUMN_MIN_MARGIN = 16;
 /** The direction in which the columns of a view follow each other on screen. */
 type ColumnFlow = 'rightward' | 'leftward' | 'downward';
 
+/** The view is hidden meanwhile, so that the browser computes the style of the body alone. */
+function readBodyFlow({ host, root }: SliceView): { writingMode: string; direction: string } {
+  host.style.display = 'none';
+  const { writingMode, direction } = getComputedStyle(root.querySelector('body')!);
+  host.style.display = '';
+  return { writingMode, direction };
+}
+
 /** A slice that is laid out in CSS columns on an opaque sheet, with one screen per page. */
 export class PagedView {
   readonly sheet: HTMLElement = document.createElement('div');
@@ -111,9 +119,9 @@ export class PagedView {
   }
 
   private applyColumns(settings: LayoutSettings): void {
-    const { host, html, root } = this.content;
+    const { host, html } = this.content;
     // Only a document's own body passes these two properties up to the viewport.
-    const { writingMode, direction } = getComputedStyle(root.querySelector('body')!);
+    const { writingMode, direction } = readBodyFlow(this.content);
     Object.assign(host.style, { writingMode, direction });
     Object.assign(html.style, { writingMode, direction });
 

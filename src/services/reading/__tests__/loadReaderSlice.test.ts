@@ -34,3 +34,17 @@ describe('in a chapter of 500 kB', () => {
     },
   );
 });
+
+it('starts a slice of dense formulas fewer than 2,500 elements before the locator', async () => {
+  const body = `<p>Sum <math>${'<mi>x</mi>'.repeat(100)}</math></p>`.repeat(100);
+  const { publication } = await openTestBook(createTestEpub({ chapters: [{ title: 'A', body }] }));
+  const locator = { sectionIndex: 0, offset: 9000 };
+
+  const { visibleStartOffset } = await loadReaderSlice(publication, {
+    locator,
+    placement: 'within',
+    length: 1,
+  });
+
+  expect(locator.offset - visibleStartOffset).toBeLessThan(2500);
+});
