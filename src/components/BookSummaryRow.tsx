@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import type { Book } from '@database/queries/books';
-import { SPACING } from '@theme/tokens';
 
-import { BookCover } from './BookCover';
-import { Touchable } from './Touchable';
+import { BookRow } from './BookRow';
 import { SecondaryText } from './Typography';
 
 interface BookSummaryRowProps {
@@ -27,26 +24,11 @@ export function BookSummaryRow({
   children,
 }: BookSummaryRowProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
-      <BookCover book={book} width={44} />
-      <View style={styles.text}>
-        <Text variant="titleMedium" numberOfLines={2}>
-          {book.title}
-        </Text>
-        <SecondaryText numberOfLines={1}>{description}</SecondaryText>
-      </View>
-      {children}
-    </Touchable>
+    <BookRow book={book} aria-label={label} onPress={() => onPress()} trailing={children}>
+      <Text variant="titleMedium" numberOfLines={2}>
+        {book.title}
+      </Text>
+      <SecondaryText numberOfLines={1}>{description}</SecondaryText>
+    </BookRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
-  text: { flex: 1 },
-});

@@ -3,7 +3,7 @@ import { StyleSheet, type ViewProps } from 'react-native';
 import { ActivityIndicator, Text } from 'react-native-paper';
 
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -47,7 +47,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size={18} color={labelColor} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={labelColor} />}
-      <Text variant="labelLarge" style={[styles.label, { color: labelColor }]}>
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
+        style={[styles.label, { color: labelColor }]}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -47,6 +47,7 @@ export function Chip({
       <Text
         variant="labelLarge"
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
         style={[styles.label, { color }, !!fontFamily && { fontFamily, fontWeight: 'normal' }]}
       >
         {label}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 import { SecondaryText, SerifTitle } from './Typography';
 
@@ -27,10 +27,18 @@ export function FigureTiles({ figures }: { figures: Figure[] }): ReactElement {
             aria-label={`${label}: ${valueText}`}
             style={[styles.tile, { backgroundColor: colors.card }]}
           >
-            <SerifTitle numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
+            <SerifTitle
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            >
               {valueText}
             </SerifTitle>
-            <SecondaryText variant="bodySmall" maxFontSizeMultiplier={1.3} style={styles.label}>
+            <SecondaryText
+              variant="bodySmall"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+              style={styles.label}
+            >
               {label}
             </SecondaryText>
           </View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -31,7 +31,7 @@ export function LabelledAction({
         variant="labelMedium"
         adjustsFontSizeToFit
         numberOfLines={label.includes(' ') ? 2 : 1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         style={[styles.label, isActive && { color: colors.primary }]}
       >
         {label}

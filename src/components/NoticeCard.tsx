@@ -21,7 +21,7 @@ export function NoticeCard({ icon, text, children }: NoticeCardProps): ReactElem
     <View style={[styles.card, { backgroundColor: colors.card }]}>
       <Icon name={icon} color={colors.primary} />
       <View style={styles.content}>
-        <SecondaryText>{text}</SecondaryText>
+        <SecondaryText style={styles.text}>{text}</SecondaryText>
         {children}
       </View>
     </View>
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   content: { flex: 1, alignItems: 'flex-start', gap: SPACING.md },
+  text: { alignSelf: 'stretch' },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, SPACING } from '@theme/tokens';
 
 import { IconAction } from './IconAction';
 
@@ -31,7 +31,13 @@ export function ScreenHeader({
           onPress={() => navigation.goBack()}
         />
       )}
-      <Text role="heading" variant="titleLarge" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="titleLarge"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        style={styles.title}
+      >
         {title}
       </Text>
       {children}

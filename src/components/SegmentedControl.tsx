@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
 
 import { Touchable } from './Touchable';
 
@@ -42,7 +42,11 @@ export function SegmentedControl<Option extends string>({
             option === value && { backgroundColor: colors.secondaryContainer },
           ]}
         >
-          <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="labelLarge"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          >
             {getOptionLabel(option)}
           </Text>
         </Touchable>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 import { Touchable } from './Touchable';
 
@@ -33,6 +33,7 @@ export function Swatch({ label, color, isSelected, onPress, children }: SwatchPr
       </View>
       <Text
         variant={isSelected ? 'labelMedium' : 'bodySmall'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         style={{ color: isSelected ? colors.primary : colors.onSurfaceVariant }}
       >
         {label}

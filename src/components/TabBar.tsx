@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
 
 import { Touchable } from './Touchable';
 
@@ -42,7 +42,11 @@ export function TabBar<Tab extends string>({
             style={styles.tab}
           >
             <View style={styles.label}>
-              <Text variant="titleSmall" style={{ color }}>
+              <Text
+                variant="titleSmall"
+                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+                style={{ color }}
+              >
                 {getTabLabel(tab)}
               </Text>
               {isSelected && <View style={[styles.indicator, { backgroundColor: color }]} />}

@@ -3,13 +3,20 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { useAppTheme } from '@theme/appTheme';
-import { SERIF_FONT, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, SERIF_FONT, SPACING } from '@theme/tokens';
 
 type TextProps = ComponentProps<typeof Text>;
 
 /** A book title, a heading or a large figure. */
 export function SerifTitle({ style, ...props }: TextProps): ReactElement {
-  return <Text variant="titleLarge" style={[styles.serifTitle, style]} {...props} />;
+  return (
+    <Text
+      variant="titleLarge"
+      maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
+      style={[styles.serifTitle, style]}
+      {...props}
+    />
+  );
 }
 
 /** Text from a book. */

@@ -6,7 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Touchable } from '@components/Touchable';
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 export function BottomBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useAppTheme();
@@ -35,7 +35,7 @@ export function BottomBar({ state, descriptors, navigation }: BottomTabBarProps)
             <Text
               variant="labelMedium"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
               style={isSelected ? styles.selectedLabel : { color: colors.onSurfaceVariant }}
             >
               {title}

@@ -26,3 +26,11 @@ export const SERIF_FONT = {
   italic: 'Literata_400Regular_Italic',
   semiBold: 'Literata_600SemiBold',
 } as const;
+
+/** Caps on the system's font scale. Body text has none. */
+export const MAX_FONT_SCALE = {
+  /** For text in a bar, tile or cell that cannot grow. */
+  compact: 1.3,
+  /** For headings and buttons, whose words would otherwise break. */
+  prominent: 1.5,
+} as const;

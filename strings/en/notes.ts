@@ -8,7 +8,7 @@ export const notes = {
   types: { highlight: 'Highlights', note: 'With notes', bookmark: 'Bookmarks' },
   color: { yellow: 'Yellow', green: 'Green', blue: 'Blue', pink: 'Pink' },
   emptyTitle: 'No notes yet',
-  emptyMessage: 'Press and hold a word while you read to highlight a passage or add a note.',
+  emptyMessage: 'Touch and hold a word while you read to highlight a passage or add a note.',
   openLibrary: 'Go to Library',
   noMatchesTitle: 'No matches',
   noMatchesMessage: 'Try different words, or fewer filters.',

@@ -39,7 +39,7 @@ export function LockScreen({ record }: { record: LockRecord }): ReactElement {
             <View style={[styles.badge, { backgroundColor: colors.primaryContainer }]}>
               <Icon name="lock-outline" size={36} color={colors.onPrimaryContainer} />
             </View>
-            <SerifTitle role="heading" variant="headlineSmall">
+            <SerifTitle role="heading" variant="headlineSmall" style={styles.title}>
               {getMessage(`lock.${record.kind}.prompt`)}
             </SerifTitle>
             {isPin && <PinDots digitCount={pin.length} />}
@@ -113,6 +113,7 @@ function ForgotButton({ label }: { label: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  title: { textAlign: 'center' },
   content: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -4,13 +4,14 @@ import { isEqual } from 'lodash-es';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import type { WebDavAccount } from '@api/webdav/webDavClient';
 import { Button } from '@components/Button';
 import { EditorScreen } from '@components/EditorScreen';
 import { FormField } from '@components/FormField';
+import { InlineError } from '@components/InlineError';
+import { NoticeCard } from '@components/NoticeCard';
 import { OfflineBanner } from '@components/OfflineBanner';
 import { showSnackbar } from '@components/SnackbarHost';
 import { useServiceMutation } from '@hooks/useServiceMutation';
@@ -18,11 +19,9 @@ import { useServices } from '@hooks/useServices';
 import { SYNC_ACCOUNT_SCHEMA, testConnection } from '@services/sync/syncAccount';
 import { describeError } from '@strings/describeError';
 import { getMessage } from '@strings/messages';
-import { useAppTheme } from '@theme/appTheme';
 import { SPACING } from '@theme/tokens';
 
 export function SyncAccountScreen(): ReactElement {
-  const { colors } = useAppTheme();
   const { sync } = useServices();
   const storedAccount = useStore(sync.store, state => state.account);
   const { control, formState, handleSubmit } = useForm({
@@ -85,22 +84,15 @@ export function SyncAccountScreen(): ReactElement {
           isLoading={testMutation.isPending}
           onPress={handleSubmit(account => testMutation.mutate(account))}
         />
-        {isTestCurrent && testMutation.isSuccess && (
-          <Text role="alert" style={[styles.result, { color: colors.primary }]}>
-            {getMessage('sync.account.connected')}
-          </Text>
-        )}
-        {failure && (
-          <Text role="alert" style={[styles.result, { color: colors.error }]}>
-            {failure.title}. {failure.message}
-          </Text>
-        )}
+        {failure && <InlineError {...failure} />}
       </View>
+      {isTestCurrent && testMutation.isSuccess && (
+        <NoticeCard icon="check-circle-outline" text={getMessage('sync.account.connected')} />
+      )}
     </EditorScreen>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: SPACING.lg, padding: SPACING.lg },
-  result: { textAlign: 'center' },
 });

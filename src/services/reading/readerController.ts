@@ -83,6 +83,7 @@ export function createReaderController(
     autoScroll: 'off',
     isFollowingSpeech: true,
     bottomObstruction: 0,
+    hasFloatingControls: false,
     hasSaveFailed: false,
     loadInterlinearSentences: null,
     interlinearRevision: 0,

@@ -60,6 +60,8 @@ export interface ReaderState {
   isFollowingSpeech: boolean;
   /** The height above the safe area that a bar covers, which the viewer keeps free of text. */
   bottomObstruction: number;
+  /** True while a chip or a bar floats where the page's footer is. */
+  hasFloatingControls: boolean;
   hasSaveFailed: boolean;
   /** Null while interlinear text is off. */
   loadInterlinearSentences:

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { Text } from 'react-native-paper';
 
 import type { OpenLibraryRecord } from '@api/openLibrary/openLibrary';
+import { BookRow } from '@components/BookRow';
 import { SecondaryText } from '@components/Typography';
 import type { Book } from '@database/queries/books';
-import { ResultRow } from '@screens/library/components/search/ResultRow';
 
 import { ReviewMetadataDialog } from './ReviewMetadataDialog';
 import { useCandidateCoverQuery } from '../hooks/useMetadataQueries';
@@ -24,14 +24,14 @@ export function CandidateRow({
 
   return (
     <>
-      <ResultRow book={{ ...book, title, author, coverPath }} onPress={() => setIsReviewing(true)}>
+      <BookRow book={{ ...book, title, author, coverPath }} onPress={() => setIsReviewing(true)}>
         <Text variant="titleMedium" numberOfLines={2}>
           {title}
         </Text>
         <SecondaryText numberOfLines={2}>
           {compact([author, publishDate]).join(' · ')}
         </SecondaryText>
-      </ResultRow>
+      </BookRow>
       {isReviewing && (
         <ReviewMetadataDialog
           book={book}

@@ -11,7 +11,7 @@ import {
 } from '@services/flashcards/scheduleReview';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 export const GRADE_BUTTON_HEIGHT = 64;
 
@@ -40,10 +40,18 @@ export function GradeButtons({ schedule, isDisabled, onAnswer }: GradeButtonsPro
             onPress={() => onAnswer(grade)}
             style={[styles.button, { backgroundColor }]}
           >
-            <Text variant="titleMedium" maxFontSizeMultiplier={1.4} style={{ color }}>
+            <Text
+              variant="titleMedium"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
+              style={{ color }}
+            >
               {getMessage(`flashcards.grade.${grade}`)}
             </Text>
-            <Text variant="bodySmall" maxFontSizeMultiplier={1.4} style={{ color }}>
+            <Text
+              variant="bodySmall"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
+              style={{ color }}
+            >
               {getMessage('stats.dayCount', { count: getNextIntervalDays(schedule, grade) })}
             </Text>
           </Touchable>

@@ -8,7 +8,7 @@ import { Icon } from '@components/Icon';
 import { ProgressBar } from '@components/ProgressBar';
 import { SecondaryText } from '@components/Typography';
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 import { BookItemButton } from './BookItemButton';
 import { describeBookItem, type BookItemProps } from './describeBookItem';
@@ -44,10 +44,19 @@ export function BookGridItem({
         {isSelected && <SelectionMark />}
       </BookCover>
       <ProgressBar progress={book.progress} style={[styles.progress, isSeries && styles.hidden]} />
-      <Text variant="labelLarge" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="labelLarge"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
-      <SecondaryText variant="bodySmall" numberOfLines={1}>
+      <SecondaryText
+        variant="bodySmall"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        numberOfLines={1}
+      >
         {author}
       </SecondaryText>
     </BookItemButton>

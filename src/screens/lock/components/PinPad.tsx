@@ -8,7 +8,7 @@ import { Touchable } from '@components/Touchable';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '@services/lock/credentialRules';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 interface PinPadProps {
   pin: string;
@@ -26,7 +26,7 @@ export function PinPad({ pin, isDisabled, onChange, onSubmit }: PinPadProps): Re
       onPress={() => onChange(`${pin}${digit}`.slice(0, MAX_PIN_LENGTH))}
       style={[styles.key, { backgroundColor: colors.bar }]}
     >
-      <Text variant="headlineMedium" maxFontSizeMultiplier={1.5}>
+      <Text variant="headlineMedium" maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}>
         {digit}
       </Text>
     </Touchable>

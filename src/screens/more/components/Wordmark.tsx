@@ -9,11 +9,12 @@ export function Wordmark({ caption }: { caption: string }): ReactElement {
   return (
     <View style={styles.wordmark}>
       <SerifTitle variant="headlineLarge">{getMessage('common.appName')}</SerifTitle>
-      <SecondaryText>{caption}</SecondaryText>
+      <SecondaryText style={styles.caption}>{caption}</SecondaryText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wordmark: { alignItems: 'center', paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  wordmark: { alignItems: 'center', padding: SPACING.lg, paddingTop: SPACING.sm },
+  caption: { textAlign: 'center' },
 });

@@ -22,7 +22,7 @@ export function OwnPeerHeader({ peer }: { peer: Peer | null }): ReactElement {
         </View>
       </View>
       <SecondaryText>{getMessage('nearby.visibleAs')}</SecondaryText>
-      <SerifTitle testID="own-name" variant="headlineSmall">
+      <SerifTitle testID="own-name" variant="headlineSmall" style={styles.name}>
         {peer?.name ?? getMessage('nearby.starting')}
       </SerifTitle>
       <Text testID="own-address" selectable variant="labelLarge" style={{ color: colors.primary }}>
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm },
   ring: { padding: SPACING.lg, borderRadius: RADIUS.pill },
   outerRing: { marginBottom: SPACING.md },
+  name: { textAlign: 'center' },
   intro: { maxWidth: 320, marginTop: SPACING.md, textAlign: 'center' },
 });

@@ -10,7 +10,7 @@ import type { AnnotationFilter } from '@database/queries/annotations';
 import { useServices } from '@hooks/useServices';
 import { exportAnnotations, type ExportFormat } from '@services/annotations/exportAnnotations';
 import { getMessage } from '@strings/messages';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
 
 const FORMATS: ExportFormat[] = ['markdown', 'csv'];
 
@@ -35,7 +35,7 @@ export function ExportActions({ filter }: { filter: AnnotationFilter }): ReactEl
       style={styles.button}
     >
       <Icon name="export-variant" size={18} />
-      <Text variant="labelMedium" maxFontSizeMultiplier={1.3}>
+      <Text variant="labelMedium" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
         {getMessage(`notes.export.abbreviation.${format}`)}
       </Text>
     </Touchable>

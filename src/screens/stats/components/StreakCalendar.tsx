@@ -11,7 +11,7 @@ import { addDays } from '@services/localDates';
 import { isGoalMet } from '@services/stats/readingTotals';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
 
 /** Monday first. */
 const WEEKDAY_INDEXES = [1, 2, 3, 4, 5, 6, 0];
@@ -51,7 +51,7 @@ function WeekdayNames(): ReactElement {
         <SecondaryText
           key={index}
           variant="labelMedium"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
           style={styles.weekday}
         >
           {dayjs().day(index).format('ddd')}
@@ -101,7 +101,11 @@ function CalendarDay({ date: dateData }: { date?: DateData }): ReactElement {
       <View style={[styles.link, { right: 0, backgroundColor: getLinkColor(1) }]} />
       <View style={[styles.ring, date === selectedDate && { borderColor: colors.primary }]}>
         <View style={[styles.day, { backgroundColor }]}>
-          <Text variant="labelLarge" maxFontSizeMultiplier={1.3} style={{ color }}>
+          <Text
+            variant="labelLarge"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+            style={{ color }}
+          >
             {dayNumber}
           </Text>
         </View>

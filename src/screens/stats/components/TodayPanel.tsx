@@ -10,7 +10,7 @@ import { getActiveMinutes, isGoalMet } from '@services/stats/readingTotals';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { STREAK_COLOR } from '@theme/statsTheme';
-import { SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, SPACING } from '@theme/tokens';
 
 import { Panel } from './Panel';
 
@@ -84,7 +84,7 @@ function GoalRing({
         </G>
       </Svg>
       <View style={styles.ringLabel}>
-        <SerifTitle variant="headlineSmall" maxFontSizeMultiplier={1.2}>
+        <SerifTitle variant="headlineSmall" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           {minutes}
         </SerifTitle>
         <SecondaryText variant="bodySmall" allowFontScaling={false}>

@@ -3,6 +3,7 @@ import { compact } from 'lodash-es';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ROW_COVER_WIDTH, BookRow } from '@components/BookRow';
 import { Button } from '@components/Button';
 import { ListSkeleton } from '@components/ListSkeleton';
 import { SnippetText } from '@components/SnippetText';
@@ -12,7 +13,6 @@ import { formatChapterTitle } from '@strings/bookLabels';
 import { getMessage } from '@strings/messages';
 import { SPACING } from '@theme/tokens';
 
-import { RESULT_COVER_WIDTH, ResultRow } from './ResultRow';
 import { useBookPassagesQuery } from '../../hooks/usePassageSearch';
 
 const INITIAL_PASSAGE_COUNT = 3;
@@ -38,7 +38,7 @@ export function BookPassages({
   return (
     <>
       {matches.map(({ locator, snippet, chapterTitle }) => (
-        <ResultRow
+        <BookRow
           key={`${locator.sectionIndex}:${locator.offset}`}
           book={book}
           onPress={() => navigation.navigate('Reader', { bookId, passage: locator })}
@@ -47,7 +47,7 @@ export function BookPassages({
           <SecondaryText variant="bodySmall" numberOfLines={1}>
             {compact([book.title, formatChapterTitle({ title: chapterTitle })]).join(' · ')}
           </SecondaryText>
-        </ResultRow>
+        </BookRow>
       ))}
       {passageCount > limit && (
         <Button
@@ -61,5 +61,5 @@ export function BookPassages({
 }
 
 const styles = StyleSheet.create({
-  more: { alignSelf: 'flex-start', marginLeft: RESULT_COVER_WIDTH + 2 * SPACING.lg - SPACING.md },
+  more: { alignSelf: 'flex-start', marginLeft: ROW_COVER_WIDTH + 2 * SPACING.lg - SPACING.md },
 });

@@ -4,6 +4,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Text as InlineText } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { BookRow } from '@components/BookRow';
 import { Button } from '@components/Button';
 import { SecondaryText, SectionHeading } from '@components/Typography';
 import type { Book } from '@database/queries/books';
@@ -12,7 +13,6 @@ import { formatAuthor, formatBookLabel } from '@strings/bookLabels';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 
-import { ResultRow } from './ResultRow';
 import { BookActionsSheet } from '../actions/BookActionsSheet';
 
 export const MAX_BOOK_RESULT_COUNT = 4;
@@ -25,7 +25,7 @@ export function BookResults({ books, query }: { books: Book[]; query: string }):
     <>
       <SectionHeading>{getMessage('librarySearch.books')}</SectionHeading>
       {books.slice(0, MAX_BOOK_RESULT_COUNT).map(book => (
-        <ResultRow
+        <BookRow
           key={book.id}
           book={book}
           aria-label={formatBookLabel(book)}
@@ -44,7 +44,7 @@ export function BookResults({ books, query }: { books: Book[]; query: string }):
               query={query}
             />
           </SecondaryText>
-        </ResultRow>
+        </BookRow>
       ))}
       {books.length > MAX_BOOK_RESULT_COUNT && (
         <Button

@@ -33,6 +33,7 @@ export function CharacterList({ characters, onChoose }: CharacterListProps): Rea
           <Avatar.Text
             aria-hidden
             size={40}
+            maxFontSizeMultiplier={1}
             label={character.name.charAt(character.name.lastIndexOf(' ') + 1)}
             color={colors.onTertiaryContainer}
             labelStyle={styles.initial}
@@ -40,7 +41,7 @@ export function CharacterList({ characters, onChoose }: CharacterListProps): Rea
           />
           <View style={styles.details}>
             <Text variant="titleMedium">{character.name}</Text>
-            <View style={styles.row}>
+            <View style={styles.mentions}>
               <MentionLink character={character} mention="firstMention" />
               <MentionLink character={character} mention="latestMention" />
             </View>
@@ -95,5 +96,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginRight: -SPACING.md },
   initial: { fontFamily: SERIF_FONT.regular, fontSize: 18 },
   details: { flex: 1 },
+  mentions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   link: { flexShrink: 1, paddingVertical: SPACING.xs },
 });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
 
 import { SlidingBar } from './SlidingBar';
-import { useReaderState } from '../../hooks/useReader';
+import { useReader, useReaderState } from '../../hooks/useReader';
 import { AutoScrollControls } from '../comfort/AutoScrollControls';
 import { InterlinearChip } from '../language/InterlinearControls';
 import { NextBookOffer } from '../navigation/NextBookOffer';
@@ -15,6 +15,7 @@ import { ReadAloudDock } from '../readAloud/ReadAloudDock';
 
 /** The bottom bar, and the floating controls that sit above it while it is shown. */
 export function BottomDock({ children }: { children: ReactNode }): ReactElement {
+  const { store } = useReader();
   const isChromeVisible = useReaderState(state => state.isChromeVisible);
   const isSearchOpen = useReaderState(state => state.isSearchOpen);
   const insets = useSafeAreaInsets();
@@ -22,16 +23,23 @@ export function BottomDock({ children }: { children: ReactNode }): ReactElement 
 
   return (
     <View style={styles.dock}>
-      <SyncedPositionChip />
-      {!isSearchOpen && (
-        <View style={[styles.floatingControls, { marginBottom }]}>
-          <NextBookOffer />
-          <ReturnChip />
-          <AutoScrollControls />
-          <ReadAloudDock />
-          <InterlinearChip />
-        </View>
-      )}
+      <View
+        onLayout={event =>
+          store.setState({ hasFloatingControls: event.nativeEvent.layout.height > 0 })
+        }
+        style={[styles.floatingControls, { marginBottom }]}
+      >
+        <SyncedPositionChip />
+        {!isSearchOpen && (
+          <>
+            <NextBookOffer />
+            <ReturnChip />
+            <AutoScrollControls />
+            <ReadAloudDock />
+            <InterlinearChip />
+          </>
+        )}
+      </View>
       <SlidingBar edge="bottom" isVisible={isChromeVisible}>
         <View style={styles.bar}>{children}</View>
       </SlidingBar>

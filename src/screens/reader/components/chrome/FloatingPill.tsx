@@ -13,9 +13,12 @@ export function FloatingPill({ children }: { children: ReactNode }): ReactElemen
 const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '96%',
     paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.sheet,
     boxShadow: SHADOW.floating,
   },
 });

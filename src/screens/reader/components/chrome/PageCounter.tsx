@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { SecondaryText } from '@components/Typography';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@theme/tokens';
 
 import { usePageNavigation } from '../../hooks/usePageNavigation';
 import { useReader } from '../../hooks/useReader';
@@ -25,7 +25,7 @@ export function PageCounter(): ReactElement {
     >
       <SecondaryText
         variant="bodySmall"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
         style={[styles.counterText, { backgroundColor: colors.surface }]}
       >
         {getMessage('reader.pageFraction', { number: pageIndex + 1, total: pageCount })}

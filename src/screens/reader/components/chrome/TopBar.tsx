@@ -9,7 +9,7 @@ import { OverflowMenu } from '@components/OverflowMenu';
 import { SecondaryText } from '@components/Typography';
 import { formatAuthor, formatChapterTitle } from '@strings/bookLabels';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, SPACING } from '@theme/tokens';
 
 import { SlidingBar } from './SlidingBar';
 import { useReader, useReaderState } from '../../hooks/useReader';
@@ -42,10 +42,19 @@ function TopBarContent({ hasText, canAutoScroll }: ViewerCapabilities): ReactEle
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="titleMedium" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="titleMedium"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          numberOfLines={1}
+        >
           {book.title}
         </Text>
-        <SecondaryText variant="bodySmall" numberOfLines={1}>
+        <SecondaryText
+          variant="bodySmall"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+          numberOfLines={1}
+        >
           {chapterTitle || formatAuthor(book)}
         </SecondaryText>
       </View>

@@ -4,7 +4,7 @@ import { Text } from 'react-native-paper';
 
 import { SegmentedControl, type SegmentedControlProps } from '@components/SegmentedControl';
 import { Slider, type SliderProps } from '@components/Slider';
-import { MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
 
 function SettingRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -21,7 +21,12 @@ export function SliderRow(props: SliderProps): ReactElement {
   return (
     <SettingRow label={props.label}>
       <Slider {...props} />
-      <Text aria-hidden variant="labelLarge" style={styles.value}>
+      <Text
+        aria-hidden
+        variant="labelLarge"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        style={styles.value}
+      >
         {props.valueText}
       </Text>
     </SettingRow>
@@ -49,7 +54,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   label: { minWidth: 96 },
-  control: { flexGrow: 1, flexBasis: 220, flexDirection: 'row', alignItems: 'center' },
+  control: { flexGrow: 1, flexBasis: 228, flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 52, textAlign: 'right' },
   segments: { flex: 1 },
 });

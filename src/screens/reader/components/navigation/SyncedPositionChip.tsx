@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/Button';
 import { IconAction } from '@components/IconAction';
@@ -12,7 +11,6 @@ import { restoreLocator } from '@services/publication/locators';
 import type { RemoteBookChange } from '@services/sync/mergeSnapshot';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
 
 import { useReader, useReaderState } from '../../hooks/useReader';
 import { FloatingPill } from '../chrome/FloatingPill';
@@ -54,23 +52,17 @@ export function SyncedPositionChip(): ReactElement | null {
     return null;
   }
   return (
-    <View style={styles.chip}>
-      <FloatingPill>
-        <Button
-          icon="cloud-sync-outline"
-          label={getMessage('sync.book.newerPosition', { progress: formatPercent(offer.progress) })}
-          onPress={() => acceptOffer(offer.locator)}
-        />
-        <IconAction
-          icon="close"
-          label={getMessage('reader.stayHere')}
-          onPress={() => setOffer(null)}
-        />
-      </FloatingPill>
-    </View>
+    <FloatingPill>
+      <Button
+        icon="cloud-sync-outline"
+        label={getMessage('sync.book.newerPosition', { progress: formatPercent(offer.progress) })}
+        onPress={() => acceptOffer(offer.locator)}
+      />
+      <IconAction
+        icon="close"
+        label={getMessage('reader.stayHere')}
+        onPress={() => setOffer(null)}
+      />
+    </FloatingPill>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { alignSelf: 'center', marginBottom: SPACING.sm },
-});

@@ -17,7 +17,7 @@ import type { PlaybackProblem } from '@services/readAloud/playbackState';
 import { getMessage } from '@strings/messages';
 import { formatSpeed, formatVoiceLanguage, formatVoiceName } from '@strings/voiceLabels';
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SHADOW, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, RADIUS, SHADOW, SPACING } from '@theme/tokens';
 
 import { SleepTimerChip } from './SleepTimerChip';
 import { useReader } from '../../hooks/useReader';
@@ -71,7 +71,7 @@ function TransportControls(): ReactElement {
         onPress={() => openPanel({ name: 'voice' })}
         style={styles.speed}
       >
-        <Text variant="titleMedium" maxFontSizeMultiplier={1.3}>
+        <Text variant="titleMedium" maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           {formatSpeed(speed)}
         </Text>
       </Touchable>

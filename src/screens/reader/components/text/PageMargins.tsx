@@ -6,7 +6,7 @@ import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
 import { formatChapterTitle } from '@strings/bookLabels';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
-import { MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
 
 import { useReader, useReaderState } from '../../hooks/useReader';
 import { useStableInsets } from '../../hooks/useStableInsets';
@@ -30,19 +30,28 @@ export function PageHeader(): ReactElement {
   );
 }
 
-export function PageFooter(): ReactElement {
-  const { book } = useReader();
+export function PageFooter(): ReactElement | null {
+  const { book, publication } = useReader();
   const formatReadingTime = useReadingTimeFormatter(book.language);
   const duration = useReaderState(state => formatReadingTime(state.summary.chapterRemainingLength));
   const percent = useReaderState(state => formatPercent(state.summary.progress));
   const isAtBookEnd = useReaderState(state => state.location?.isAtBookEnd);
+  const isCovered = useReaderState(state => state.hasFloatingControls || state.isSearchOpen);
   const { bottom, left, right } = useStableInsets();
   const paddingHorizontal = Math.max(SPACING.xl, left, right);
 
+  const timeLeftKey =
+    publication.getIndex().chapters.length > 0
+      ? 'reader.timeLeftInChapter'
+      : 'reader.timeLeftInBook';
+
+  if (isCovered) {
+    return null;
+  }
   return (
     <View style={[styles.margin, styles.footer, { bottom, paddingHorizontal }]}>
       <MarginText>
-        {getMessage(isAtBookEnd ? 'reader.endOfBook' : 'reader.timeLeftInChapter', { duration })}
+        {getMessage(isAtBookEnd ? 'reader.endOfBook' : timeLeftKey, { duration })}
       </MarginText>
       <MarginText>{percent}</MarginText>
     </View>
@@ -51,7 +60,11 @@ export function PageFooter(): ReactElement {
 
 function MarginText({ children }: { children: string }): ReactElement {
   return (
-    <SecondaryText variant="bodySmall" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+    <SecondaryText
+      variant="bodySmall"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.prominent}
+    >
       {children}
     </SecondaryText>
   );
