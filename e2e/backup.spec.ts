@@ -45,6 +45,28 @@ test(
   },
 );
 
+test("a restore during playback stops the speech and keeps the backup's position", async ({
+  app,
+  page,
+  reader,
+}) => {
+  const backup = await createBackupFile(app);
+  await returnToLibrary(app);
+  await reader.openBook('Backed Up');
+  await reader.goToChapter('Part 3');
+  await reader.tapTool('Listen');
+  await expect(app.getButton('Pause')).toBeVisible();
+  await reader.leaveReader();
+  await openSetting(app, 'Backup and restore');
+  await pickBackup(app, backup);
+
+  await Promise.all([page.waitForEvent('load', { timeout: 90_000 }), app.tapButton('Restore')]);
+
+  await reader.openBook('Backed Up');
+  await reader.expectVisibleText('c1w0');
+  await expect(app.getButton('Pause')).toBeHidden();
+});
+
 test('a backup is saved to a chosen directory', async ({ app, page }) => {
   await openSetting(app, 'Backup and restore');
 

@@ -10,6 +10,8 @@ import {
   tapFeedsMenuItem,
 } from './support/discover';
 import { expect, test } from './support/fixtures';
+import { getDrawnTexts } from './support/highlights';
+import { openSelectionMenu } from './support/selectionMenu';
 
 test('an empty library leads to a catalog, and a download to the library', async ({
   app,
@@ -96,6 +98,31 @@ test.describe('with the sample library', () => {
       'naturalWidth',
       600,
     );
+  });
+
+  test.describe('in a saved article', () => {
+    test.beforeEach(async ({ app, reader }) => {
+      await openFeeds(app);
+      await app.tapButton(`Save ${ARTICLE_TITLE} for later`);
+      await app.tapButton(`Open saved article ${ARTICLE_TITLE}`);
+      await reader.expectVisibleText('Early printers');
+    });
+
+    test('a selection becomes a highlight', async ({ app, reader }) => {
+      await openSelectionMenu(reader, 'Early', 'printers');
+
+      await app.tapControl('radio', 'Green');
+
+      await expect.poll(() => getDrawnTexts(reader)).toEqual(['Earlyprinters']);
+    });
+
+    test('read-aloud starts at the title', async ({ page, reader }) => {
+      await reader.tapTool('Listen');
+
+      await expect
+        .poll(() => page.evaluate('device.speech.state.utterances[0]?.text'))
+        .toBe(ARTICLE_TITLE);
+    });
   });
 
   test('offline, a stored item opens and is marked as read', async ({ app, page }) => {

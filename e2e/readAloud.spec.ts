@@ -125,6 +125,16 @@ test('the mini player controls speech outside the reader', async ({ app, reader 
   await expect.poll(() => getSpeechState(app)).toMatchObject({ status: 'paused' });
 });
 
+test('deleting the spoken book stops the speech', async ({ app, library, reader }) => {
+  await reader.leaveReader();
+
+  await library.chooseBookAction('Test Book', 'Delete');
+  await library.confirmDialog('Delete');
+
+  await expect(app.getButton('Import')).toBeVisible();
+  await expect(app.getButton('Pause')).toBeHidden();
+});
+
 test('Continue reading listens from the stored position', async ({ app }) => {
   await speakToWord(app, 'n3');
   await expect
