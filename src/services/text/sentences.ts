@@ -7,9 +7,13 @@ import { getPrimaryLanguage } from './language';
 const QUOTATION_MARK_PATTERN = /["“”„«»「」『』‘]|['’](?!\p{L})/gu;
 const CLOSING_MARKS_PATTERN = /^(?:["'’”“」』]|\s?»)*/;
 const LOWER_CASE_START_PATTERN = /^\P{L}*\p{Ll}/u;
+/** sentencex takes quadratic time, so a longer paragraph is given to it in windows. */
+const WINDOW_LENGTH = 2000;
+/** A boundary this near to the end of a window may depend on the text that was cut off. */
+const WINDOW_MARGIN = 100;
 
 /** Returns the offset after each sentence except the last. */
-function findBoundaries(paragraph: string, language: string): number[] {
+function findBoundariesInWindow(paragraph: string, language: string): number[] {
   // sentencex does not split inside a quotation, so a whole speech would be one sentence.
   const unquoted = paragraph.replace(QUOTATION_MARK_PATTERN, ' ');
   const boundaries: number[] = [];
@@ -24,6 +28,26 @@ function findBoundaries(paragraph: string, language: string): number[] {
     if (!LOWER_CASE_START_PATTERN.test(paragraph.slice(offset))) {
       boundaries.push(offset);
     }
+  }
+  return boundaries;
+}
+
+function findBoundaries(paragraph: string, language: string): number[] {
+  const boundaries: number[] = [];
+  let startOffset = 0;
+  while (startOffset < paragraph.length) {
+    const endOffset = startOffset + WINDOW_LENGTH;
+    const offsets = findBoundariesInWindow(paragraph.slice(startOffset, endOffset), language).map(
+      offset => startOffset + offset,
+    );
+    if (endOffset >= paragraph.length) {
+      return [...boundaries, ...offsets];
+    }
+    const certainOffsets = offsets.filter(
+      offset => offset > startOffset && offset < endOffset - WINDOW_MARGIN,
+    );
+    boundaries.push(...certainOffsets);
+    startOffset = certainOffsets.at(-1) ?? endOffset - 2 * WINDOW_MARGIN;
   }
   return boundaries;
 }

@@ -15,3 +15,12 @@ it.each([
     expectedSentences,
   );
 });
+
+it.each([
+  ['short sentences', 'Mr. Reed said: “It is shut.” Nobody came.', 400, 800],
+  ['sentences of 3,000 characters', `The tide ${'rose and '.repeat(333)}fell.`, 4, 4],
+])('splits a long paragraph of %s', (_name, passage, repeatCount, expectedCount) => {
+  const paragraph = Array(repeatCount).fill(passage).join(' ');
+
+  expect(splitSentences(paragraph, 'en')).toHaveLength(expectedCount);
+});
