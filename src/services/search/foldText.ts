@@ -10,7 +10,18 @@ const PUNCTUATION_REPLACEMENTS: [RegExp, string][] = [
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and invisible format marks.
 const IGNORED_CHARACTER_PATTERN =
   /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u0652]|[\u00ad\u200b\u2060\ufeff]/g;
-const FOLDABLE_CHARACTER_PATTERN = /[^ -~]/g;
+/** The letters that need at most `toLowerCase`. Skipping them saves a call for each one. */
+const PLAIN_CHARACTER_RANGES = [
+  ' -~',
+  'А-ИК-Яа-ик-я', // Russian, except Й and Ё
+  'α-ρσ-ω', // Greek, except the final sigma
+  '\u05d0-\u05ea', // Hebrew
+  '\u0627-\u064a', // Arabic
+  '\u3041-\u3096\u30a1-\u30fa', // Kana
+  '\u4e00-\u9fff', // Han
+  '\uac00-\ud7a3', // Hangul
+];
+const FOLDABLE_CHARACTER_PATTERN = new RegExp(`[^${PLAIN_CHARACTER_RANGES.join('')}]`, 'g');
 
 const foldCharacter = memoize((character: string): string => {
   const folded = character
