@@ -22,6 +22,11 @@ const PLAIN_CHARACTER_RANGES = [
   '\uac00-\ud7a3', // Hangul
 ];
 const FOLDABLE_CHARACTER_PATTERN = new RegExp(`[^${PLAIN_CHARACTER_RANGES.join('')}]`, 'g');
+/** Omits the commonest foldable characters, each of which folds to exactly one. */
+const RESIZABLE_CHARACTER_PATTERN = new RegExp(
+  `[^${PLAIN_CHARACTER_RANGES.join('')}\\n‘’“”«»–—À-ÿ]`,
+  'g',
+);
 
 const foldCharacter = memoize((character: string): string => {
   const folded = character
@@ -44,7 +49,7 @@ export function foldText(text: string): string {
  * called with offsets in ascending order.
  */
 export function createOffsetMapper(text: string): (foldedOffset: number) => number {
-  const matches = text.matchAll(FOLDABLE_CHARACTER_PATTERN);
+  const matches = text.matchAll(RESIZABLE_CHARACTER_PATTERN);
   let match = matches.next().value;
   let removedCount = 0;
   return foldedOffset => {
