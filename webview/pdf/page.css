@@ -36,6 +36,7 @@ body {
 
 .page {
   position: absolute;
+  contain: size layout style;
   overflow: clip;
   background: #ffffff;
   box-shadow: 0 0 0 0.5px #80808040;

@@ -74,7 +74,7 @@ export class PagedLayout implements Layout {
     }
 
     this.cursor.moveToPage(to, direction);
-    from.view.sheet.ariaHidden = 'true';
+    from.view.sheet.ariaHidden = String(from.view !== to.view);
     to.view.sheet.ariaHidden = 'false';
     if (this.animation === 'none') {
       this.showCurrentPage();
