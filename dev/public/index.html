@@ -17,7 +17,10 @@
   <script>
     const isProduction = new URLSearchParams(location.search).has('production');
     const script = document.createElement('script');
-    script.src = `/dev/index.bundle?platform=web&dev=${!isProduction}&minify=${isProduction}&hot=false&transform.reactCompiler=true`;
+    script.crossOrigin = 'anonymous';
+    script.src = isProduction
+      ? 'http://localhost:8082/production.js'
+      : '/dev/index.bundle?platform=web&dev=true&minify=false&hot=false&transform.reactCompiler=true';
     document.body.append(script);
   </script>
   <!-- The body end tag is omitted, because Expo would insert the phone entry point's script there. -->

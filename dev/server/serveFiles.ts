@@ -9,7 +9,7 @@ import express, { type Router } from 'express';
 
 import { createParentDirectory, createPathResolver } from '../adapters/node/fileSystem';
 import { PREVIEW_ORIGIN } from '../addresses';
-import { PROFILES_DIRECTORY, SCRATCH_DIRECTORY } from './directories';
+import { PRODUCTION_BUNDLE_PATH, PROFILES_DIRECTORY, SCRATCH_DIRECTORY } from './directories';
 
 const PAGE_SCRIPT_PATTERN = /^\/profiles\/([\w-]+\/content\/assets\/pages\/\w+\/\w+\/main\.js)$/;
 
@@ -22,6 +22,10 @@ const BRIDGE_SCRIPT = `window.ReactNativeWebView = {
 export function createFileRouter(): Router {
   const router = express.Router();
   const resolveProfilePath = createPathResolver(PROFILES_DIRECTORY);
+
+  router.get('/production.js', (_request, response) =>
+    response.sendFile(PRODUCTION_BUNDLE_PATH, { dotfiles: 'allow' }),
+  );
 
   router.get(PAGE_SCRIPT_PATTERN, async (request, response) => {
     const script = await readFile(resolveProfilePath(request.params[0]), 'utf8');

@@ -1,17 +1,19 @@
-import { chromium, expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
+import { expect, request } from '@playwright/test';
+
+import { createParentDirectory } from '@dev/adapters/node/fileSystem';
 import { PREVIEW_ORIGIN } from '@dev/addresses';
-import { getChromiumLaunchOptions } from '@dev/headless/chromium';
+import { PRODUCTION_BUNDLE_PATH } from '@dev/server/directories';
 
+const BUNDLE_URL = `${PREVIEW_ORIGIN}/dev/index.bundle?platform=web&dev=false&minify=true&hot=false&transform.reactCompiler=true`;
 const BUILD_TIMEOUT_MS = 900_000;
 
-/** Loads the preview once, so that Metro's first build does not count against a test's timeout. */
+/** Saves the production bundle once, because Metro takes a second to serve even an unchanged one. */
 export default async function buildPreviewBundle() {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  const page = await browser.newPage();
-  const bundleResponse = page.waitForResponse(/index\.bundle/, { timeout: BUILD_TIMEOUT_MS });
-  await page.goto(`${PREVIEW_ORIGIN}/?production&profile=warm-up`, { timeout: BUILD_TIMEOUT_MS });
-  const status = (await bundleResponse).status();
-  await browser.close();
-  expect(status, 'Metro must build the preview bundle').toBe(200);
+  const client = await request.newContext();
+  const response = await client.get(BUNDLE_URL, { timeout: BUILD_TIMEOUT_MS });
+  await expect(response).toBeOK();
+  await writeFile(await createParentDirectory(PRODUCTION_BUNDLE_PATH), await response.body());
+  await client.dispose();
 }
