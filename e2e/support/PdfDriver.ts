@@ -62,9 +62,9 @@ export class PdfDriver {
     return this.getPage(pageNumber)
       .locator('.whole-page canvas')
       .evaluate((canvas: HTMLCanvasElement) => {
-        const { data, width } = canvas
-          .getContext('2d')!
-          .getImageData(0, 0, canvas.width, canvas.height);
+        const context = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d')!;
+        context.drawImage(canvas, 0, 0);
+        const { data, width } = context.getImageData(0, 0, canvas.width, canvas.height);
         const hasInkByColumn = Array(width).fill(false);
         for (let index = 0; index < data.length; index += 4) {
           hasInkByColumn[(index / 4) % width] ||= data[index] < 200;

@@ -17,7 +17,11 @@ const SETTINGS = {
   accentColor: '#2f55c8',
 };
 const INK_PIXEL_COUNT_EXPRESSION = `[...document.querySelectorAll('.page:not([inert]) canvas')]
-  .map(canvas => canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data)
+  .map(canvas => {
+    const context = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+    context.drawImage(canvas, 0, 0);
+    return context.getImageData(0, 0, canvas.width, canvas.height).data;
+  })
   .reduce((count, data) => count + data.filter(value => value < 128).length / 3, 0)`;
 
 export function describePdfPage(launchEngine: () => Promise<BrowserEngine>) {

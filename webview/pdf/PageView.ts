@@ -2,6 +2,7 @@ import { isEqual, once } from 'lodash-es';
 
 import { getArea, getHeight, getWidth, intersectBoxes, type Box } from '@formats/pdf/geometry';
 
+import { convertToBitmapCanvas, recycleBitmapCanvas } from './bitmapCanvases';
 import { measureCropBox } from './cropBox';
 import { appendElement, getViewportBox, positionElement } from './elements';
 import { listLinks, type PageLink } from './links';
@@ -9,7 +10,7 @@ import { loadPageWords } from './pageWords';
 import { TextLayer } from './TextLayer';
 import { getPageBox } from '../pdfjs/pageGeometry';
 import type { PdfSource } from '../pdfjs/PdfSource';
-import { limitScale, releaseCanvas, renderBox } from '../pdfjs/renderBox';
+import { limitScale, renderBox } from '../pdfjs/renderBox';
 import type { Point } from '../reader/content/textGeometry';
 
 /** One picture of a part of the page. It stays on screen until its replacement is complete. */
@@ -121,14 +122,14 @@ export class PageView {
     if (this.element.isConnected && !isEqual(request, layer.request)) {
       layer.request = request;
       layer.rendering = this.source.runWithPage(this.pageIndex, async page => {
-        const canvas = await renderBox(page, box, scale);
+        const canvas = await convertToBitmapCanvas(await renderBox(page, box, scale));
         if (layer.request === request) {
           // Layout would round the position to whole points, which blurs the picture.
           canvas.style.transform = `translate(${box.left}px, ${box.top}px) scale(${1 / scale})`;
-          layer.container.querySelectorAll('canvas').forEach(releaseCanvas);
+          layer.container.querySelectorAll('canvas').forEach(recycleBitmapCanvas);
           layer.container.append(canvas);
         } else {
-          releaseCanvas(canvas);
+          recycleBitmapCanvas(canvas);
         }
       });
     }
@@ -138,5 +139,5 @@ export class PageView {
 
 function clearLayer(layer: CanvasLayer): void {
   layer.request = undefined;
-  layer.container.querySelectorAll('canvas').forEach(releaseCanvas);
+  layer.container.querySelectorAll('canvas').forEach(recycleBitmapCanvas);
 }

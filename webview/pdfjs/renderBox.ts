@@ -23,8 +23,6 @@ export async function renderBox(
     offsetY: -box.top * scale,
   });
   await page.render({ canvas, viewport, intent }).promise;
-  // The browser only records the drawing until the pixels are needed, which would be at a page turn.
-  canvas.getContext('2d')!.getImageData(0, 0, 1, 1);
   return canvas;
 }
 
