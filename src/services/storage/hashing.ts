@@ -5,7 +5,7 @@ import type { Crypto } from '@platform/crypto';
 
 import { throwIfAborted, yieldToEventLoop } from '../tasks/cancellation';
 
-const READ_SIZE_BYTES = 4 * 1024 * 1024;
+const READ_SIZE_BYTES = 1024 * 1024;
 
 /** Returns the SHA-256 of a file in hexadecimal, without holding the file in memory. */
 export async function hashFile(

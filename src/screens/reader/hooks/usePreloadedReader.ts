@@ -36,6 +36,9 @@ export function usePreloadedReader(): void {
     if (navigation.getState().preloadedRoutes.length > 0) {
       navigation.preload('Reader', { bookId: null });
     }
+    if (bookId === null) {
+      return;
+    }
     const timer = setTimeout(() => navigation.preload('Reader', { bookId }), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [navigation, isReaderOpen, bookId, revision]);
