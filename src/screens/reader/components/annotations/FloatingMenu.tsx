@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     boxShadow: SHADOW.floating,
   },
-  unmeasured: { opacity: 0 },
+  // Until its height is known, it lies under the finger that opened it.
+  unmeasured: { opacity: 0, pointerEvents: 'none' },
 });
