@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    maxWidth: '96%',
+    maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOW.floating,

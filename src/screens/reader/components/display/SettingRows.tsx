@@ -1,15 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SegmentedControl, type SegmentedControlProps } from '@components/SegmentedControl';
 import { Slider, type SliderProps } from '@components/Slider';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
 
+const LABEL_WIDTH = 96;
+
 function SettingRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Text aria-hidden variant="bodyMedium" style={styles.label}>
+      <Text aria-hidden variant="bodyMedium" style={{ minWidth: LABEL_WIDTH * fontScale }}>
         {label}
       </Text>
       <View style={styles.control}>{children}</View>
@@ -53,7 +56,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.lg,
   },
-  label: { minWidth: 96 },
   control: { flexGrow: 1, flexBasis: 228, flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 52, textAlign: 'right' },
   segments: { flex: 1 },
