@@ -46,13 +46,18 @@ function applySettings(settings: ReaderPageSettings): void {
 
 const pageFunctions: ReaderPageFunctions = {
   openBook(book, settings, locator) {
+    clearPublisherStylesheets();
     base.href = `${book.resourceDirectoryUri}/`;
     document.documentElement.lang = book.language ?? '';
 
     const loadSlice = createSliceLoader(host, locator);
     const navigator = new Navigator({ book, settings: settings.layout, loadSlice }, locator);
     navigator.events.on('location', ({ location, cause }) =>
-      runAfterPaint(() => navigator.signal.aborted || host.reportLocation(location, cause)),
+      runAfterPaint(() => {
+        if (!navigator.signal.aborted) {
+          host.reportLocation(location, cause);
+        }
+      }),
     );
     navigator.events.on('error', error => host.reportError(String(error)));
     parts = {
@@ -70,7 +75,6 @@ const pageFunctions: ReaderPageFunctions = {
     parts.ruler.setEnabled(false);
     parts.autoScroller.setSpeed(null);
     clearDecorations();
-    clearPublisherStylesheets();
   },
   applySettings,
   setDecorations,
