@@ -60,7 +60,7 @@ export interface ReaderState {
   isFollowingSpeech: boolean;
   /** The height above the safe area that a bar covers, which the viewer keeps free of text. */
   bottomObstruction: number;
-  /** True while a chip or a bar floats where the page's footer is. */
+  /** True while a chip or a bar floats over the page. */
   hasFloatingControls: boolean;
   hasSaveFailed: boolean;
   /** Null while interlinear text is off. */

@@ -30,13 +30,15 @@ export function PageHeader(): ReactElement {
   );
 }
 
-export function PageFooter(): ReactElement | null {
+export function PageFooter(): ReactElement {
   const { book, publication } = useReader();
   const formatReadingTime = useReadingTimeFormatter(book.language);
   const duration = useReaderState(state => formatReadingTime(state.summary.chapterRemainingLength));
   const percent = useReaderState(state => formatPercent(state.summary.progress));
   const isAtBookEnd = useReaderState(state => state.location?.isAtBookEnd);
-  const isCovered = useReaderState(state => state.hasFloatingControls || state.isSearchOpen);
+  const isTimeCovered = useReaderState(
+    state => state.isSearchOpen || (state.hasFloatingControls && !state.isChromeVisible),
+  );
   const { bottom, left, right } = useStableInsets();
   const paddingHorizontal = Math.max(SPACING.xl, left, right);
 
@@ -45,13 +47,12 @@ export function PageFooter(): ReactElement | null {
       ? 'reader.timeLeftInChapter'
       : 'reader.timeLeftInBook';
 
-  if (isCovered) {
-    return null;
-  }
   return (
     <View style={[styles.margin, styles.footer, { bottom, paddingHorizontal }]}>
       <MarginText>
-        {getMessage(isAtBookEnd ? 'reader.endOfBook' : timeLeftKey, { duration })}
+        {isTimeCovered
+          ? ''
+          : getMessage(isAtBookEnd ? 'reader.endOfBook' : timeLeftKey, { duration })}
       </MarginText>
       <MarginText>{percent}</MarginText>
     </View>
