@@ -8,8 +8,11 @@ export async function convertToBitmapCanvas(source: HTMLCanvasElement): Promise<
   const bitmap = await createImageBitmap(source);
   releaseCanvas(source);
   const canvas = unusedCanvases.pop() ?? document.createElement('canvas');
-  canvas.width = bitmap.width;
-  canvas.height = bitmap.height;
+  // Setting the size discards the buffers, even if it does not change.
+  if (canvas.width !== bitmap.width || canvas.height !== bitmap.height) {
+    canvas.width = bitmap.width;
+    canvas.height = bitmap.height;
+  }
   canvas.getContext('bitmaprenderer')!.transferFromImageBitmap(bitmap);
   return canvas;
 }
