@@ -16,7 +16,11 @@ jest.mock('expo-sharing', () => ({
 const WAIT_OPTIONS = { timeout: 20_000 };
 const { fileSystem, shareSheet, viewCapture } = nativeAdapters;
 
-beforeEach(resetDocumentDirectory);
+beforeEach(() => {
+  // The whole app runs on real timers and files here, so its updates cannot be wrapped in act.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  resetDocumentDirectory();
+});
 
 it('writes a captured view as bytes', async () => {
   jest.mocked(captureRef).mockResolvedValue('iVBORw==');
