@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { sum } from 'lodash-es';
+import { range, sum } from 'lodash-es';
 
 import { listBooks } from '@database/queries/books';
 import { runWithServices } from '@dev/headless/runWithServices';
@@ -63,7 +63,7 @@ test.describe('import', () => {
   test('20 PDFs, one corrupt, terminated at 10 and imported again, are 19 books', ({ services }) =>
     expectRepeatedImportToComplete(services, 20));
 
-  test('no read of a 20 MB file, from import to its last page, exceeds 8 MB', async ({
+  test('no read of a 20 MB file, from import through every page, exceeds 8 MB', async ({
     services,
   }) => {
     const { fileSystem } = services;
@@ -79,7 +79,9 @@ test.describe('import', () => {
 
     const path = writeNestedPdf(test.info().outputPath('large.pdf'), 20, 1000);
     const { publication } = await importAndOpenBook(services, path);
-    await publication.loadSection(19);
+    for (const pageIndex of range(20)) {
+      await publication.loadSection(pageIndex);
+    }
 
     expect(sum(readSizesBytes)).toBeGreaterThan(20e6);
     expect(Math.max(...readSizesBytes)).toBeLessThanOrEqual(8e6);

@@ -6,7 +6,6 @@ import { describeLocalFile } from '@dev/headless/headlessEnvironment';
 import { inspectBook } from '@dev/headless/inspectBook';
 import { runWithServices } from '@dev/headless/runWithServices';
 import { extractComicPage } from '@services/publication/comicPages';
-import { hashFile } from '@services/storage/hashing';
 
 import { getCorpusPath, listCorpusEntries } from './corpus';
 
@@ -62,7 +61,9 @@ for (const { path, expected } of listCorpusEntries('comic')) {
       const publication = await services.publications.openPublication(book!);
 
       for (let pageIndex = expected.pageCount - 1; pageIndex >= 0; pageIndex--) {
-        const sha256 = await hashFile(await extractComicPage(publication, pageIndex), services);
+        const sha256 = await services.fileSystem.hashFile(
+          await extractComicPage(publication, pageIndex),
+        );
         expect(sha256).toBe(expected.pages[pageIndex].sha256);
       }
     }));

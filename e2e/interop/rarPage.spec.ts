@@ -5,7 +5,6 @@ import { createHeadlessEnvironment, describeLocalFile } from '@dev/headless/head
 import { createServices } from '@services/createServices';
 import { getImportedBookId } from '@services/import/importFile';
 import { extractComicPage } from '@services/publication/comicPages';
-import { hashFile } from '@services/storage/hashing';
 
 import { getCorpusPath, listCorpusEntries } from './corpus';
 import { launchWebKit } from '../support/browserEngine';
@@ -32,7 +31,7 @@ test('WebKit extracts the last page of a CBR', async () => {
     const publication = await publications.openPublication((await findBook(database, bookId))!);
     const pagePath = await extractComicPage(publication, expected.pageCount - 1);
 
-    expect(await hashFile(pagePath, services)).toBe(expected.pages.at(-1).sha256);
+    expect(await services.fileSystem.hashFile(pagePath)).toBe(expected.pages.at(-1).sha256);
   } finally {
     await closePage();
   }

@@ -1,9 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import type { FileSystem } from '@platform/fileSystem';
 
-import { getDataUri } from './dataDirectory';
+import { getAbsolutePath, getDataUri } from './dataDirectory';
 
 function findEntry(path: string): File | Directory | null {
   const uri = getDataUri(path);
@@ -47,6 +48,7 @@ export const fileSystem: FileSystem = {
   getFreeSpaceBytes: async () => Paths.availableDiskSpace,
   readText: async path => new File(getDataUri(path)).text(),
   readBytes: async path => new File(getDataUri(path)).bytes(),
+  hashFile: path => ReactNativeBlobUtil.fs.hash(getAbsolutePath(path), 'sha256'),
   writeFile: async (path, content) => prepareTargetFile(path).write(content),
   copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareTargetFile(path)),
   appendBytes: async (path, bytes) => new File(getDataUri(path)).write(bytes, { append: true }),

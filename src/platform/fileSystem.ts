@@ -21,6 +21,8 @@ export interface FileSystem {
   readBytes(path: string): Promise<Uint8Array>;
   /** Returns fewer than `length` bytes at the end of the file. */
   readRange(path: string, offset: number, length: number): Promise<Uint8Array>;
+  /** Returns the SHA-256 in hexadecimal. The file is streamed outside the JavaScript thread. */
+  hashFile(path: string): Promise<string>;
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   /** Appends to a file that exists. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;

@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import type { FileSystem } from '@platform/fileSystem';
@@ -70,6 +72,12 @@ export function createNodeFileSystem(resolvePath: PathResolver): FileSystem {
       } finally {
         await handle.close();
       }
+    },
+
+    async hashFile(path) {
+      const hash = createHash('sha256');
+      await pipeline(createReadStream(resolvePath(path)), hash);
+      return hash.digest('hex');
     },
 
     async writeFile(path, content) {

@@ -22,3 +22,11 @@ it("deletes the document picker's copies on iOS only", async () => {
 
   expect(file.exists).toBe(Platform.OS !== 'ios');
 });
+
+it('hashes a file whose name is escaped in a URI', async () => {
+  await fileSystem.writeFile('100% [draft].txt', 'abc');
+
+  expect(await fileSystem.hashFile('100% [draft].txt')).toBe(
+    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
+  );
+});

@@ -21,7 +21,6 @@ import {
 } from './manifest';
 import { assertEntriesMatch, type Backup } from './openBackup';
 import type { Services } from '../createServices';
-import { hashFile } from '../storage/hashing';
 import { getBaseName } from '../storage/libraryPaths';
 import { DATABASE_DIRECTORY, DATABASE_PATH, TEMPORARY_DIRECTORY } from '../storage/paths';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
@@ -89,7 +88,7 @@ async function describeFiles(
   for (const [index, path] of paths.entries()) {
     throwIfAborted(signal);
     reportProgress({ completedCount, totalCount, itemName: getMessage('backup.steps.reading') });
-    const sha256 = await hashFile(path, services, signal);
+    const sha256 = await services.fileSystem.hashFile(path);
     files.push({ name: getBaseName(path), sizeBytes: sizes[index], sha256 });
     completedCount += sizes[index];
   }

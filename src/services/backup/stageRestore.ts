@@ -18,7 +18,6 @@ import { assertFreeSpace, runWithDatabaseFile } from './backupStorage';
 import { DATABASE_ENTRY_NAME, PREFERENCES_ENTRY_NAME, type Manifest } from './manifest';
 import type { Backup } from './openBackup';
 import type { Environment } from '../createServices';
-import { hashFile } from '../storage/hashing';
 import { findLibraryPath, hasValidPaths } from '../storage/libraryPaths';
 import {
   BOOKS_DIRECTORY,
@@ -58,7 +57,7 @@ async function extractVerifiedFiles(
         totalCount,
         itemName: getMessage('backup.steps.verifying'),
       });
-      if ((await hashFile(`${directory}/${name}`, environment, signal)) !== sha256) {
+      if ((await environment.fileSystem.hashFile(`${directory}/${name}`)) !== sha256) {
         throw new TransferError('corrupt-backup', `Entry ${name} does not have SHA-256 ${sha256}`);
       }
       completedCount += sizeBytes;

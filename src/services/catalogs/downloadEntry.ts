@@ -8,7 +8,7 @@ import { decodeText } from '@formats/decodeText';
 import type { Services } from '../createServices';
 import { getImportedBookId } from '../import/importFile';
 import { createBookKeys } from '../library/bookKeys';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 import { TEMPORARY_DIRECTORY } from '../storage/paths';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 import type { Task } from '../tasks/taskQueue';

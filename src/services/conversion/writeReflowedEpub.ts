@@ -14,7 +14,7 @@ import type { Crypto } from '@platform/crypto';
 import { planChapters } from './planChapters';
 import { getBookIdForHash } from '../import/bookId';
 import type { Publications } from '../publication/publications';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 import { createCheckpoint } from '../tasks/cancellation';
 import type { TaskContext } from '../tasks/taskQueue';
 import { resolveLanguage } from '../text/language';

@@ -12,7 +12,7 @@ import {
 import { extractPlainText } from '@formats/html/sanitizeMarkup';
 
 import type { Services } from '../createServices';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 
 export interface FeedFailure {
   feed: Feed;

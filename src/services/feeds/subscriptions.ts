@@ -15,7 +15,7 @@ import type { ExternalFile } from '@platform/documentPicker';
 import { storeFetchedFeed } from './refreshFeeds';
 import type { Services } from '../createServices';
 import { shareNewFile } from '../sharing/shareNewFile';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 
 function createFeedRow(

@@ -13,7 +13,7 @@ import type { Crypto } from '@platform/crypto';
 import type { DataChanges } from '../dataChanges';
 import { getLocalDate } from '../localDates';
 import { createInitialSchedule } from './scheduleReview';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 
 /** A card with `bookId` and `locator` links to its passage. */
 type NewFlashcard = FlashcardText &

@@ -19,7 +19,6 @@ import { createBookKeys } from '../library/bookKeys';
 import { tagImportedBook } from '../library/labels';
 import { getBookPassword, setBookPassword } from '../storage/bookPasswords';
 import { deleteJournaledFiles } from '../storage/fileJournal';
-import { hashFile } from '../storage/hashing';
 import { getBookFilePath, getCoverPath } from '../storage/paths';
 import type { Secrets } from '../storage/secrets';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
@@ -107,7 +106,8 @@ async function importThroughStaging(
   const format = await detectFormat(staging.filePath, file.name, dependencies);
   assertFileSize(format, sizeBytes);
 
-  const sha256 = await hashFile(staging.filePath, dependencies, signal);
+  const sha256 = await fileSystem.hashFile(staging.filePath);
+  throwIfAborted(signal);
   const bookId = getBookIdForHash(sha256);
   const existingBook = await findBook(database, bookId);
   if (existingBook) {

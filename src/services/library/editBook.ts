@@ -6,7 +6,7 @@ import { createBookKeys } from './bookKeys';
 import type { LibraryDependencies } from './commitLibraryChange';
 import { writeCoverThumbnail, type ThumbnailDependencies } from '../import/coverThumbnail';
 import { deleteJournaledFiles } from '../storage/fileJournal';
-import { hashFile, hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 import { getCoverPath, TEMPORARY_DIRECTORY } from '../storage/paths';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 
@@ -47,7 +47,7 @@ async function storeCover(
   const { crypto, database, fileSystem } = dependencies;
   // The book's id is part of the hash, so that two books never share one cover file.
   const coverPath = getCoverPath(
-    hashText(bookId + (await hashFile(stagedPath, dependencies)), crypto),
+    hashText(bookId + (await fileSystem.hashFile(stagedPath)), crypto),
   );
   if (!(await fileSystem.hasEntry(coverPath))) {
     await addJournalPaths(database, [coverPath]);

@@ -19,7 +19,7 @@ import { commitLibraryChange, type LibraryDependencies } from './commitLibraryCh
 import { LIBRARY_PREFERENCES } from '../preferences/libraryPreferences';
 import type { Preferences } from '../preferences/preferences';
 import { foldText } from '../search/foldText';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 
 interface LabelDependencies extends LibraryDependencies {
   crypto: Crypto;

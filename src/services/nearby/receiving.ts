@@ -4,7 +4,6 @@ import type { HttpListener } from '@platform/localNetwork';
 
 import { FILE_PATH, formatResponseHead, writeText, type Answer, type Offer } from './protocol';
 import type { Importer } from '../import/importer';
-import { hashFile } from '../storage/hashing';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
@@ -58,7 +57,7 @@ export async function receiveBook(
       signal,
     });
     await response.saveToFile(path, onProgress);
-    if ((await hashFile(path, dependencies, signal)) !== offer.sha256) {
+    if ((await fileSystem.hashFile(path)) !== offer.sha256) {
       return { answer: 'corrupt' };
     }
 

@@ -4,7 +4,7 @@ import type { Section } from '@formats/section';
 import type { PlatformAdapters } from '@platform/adapters';
 
 import { readCacheFile, writeCacheFile } from '../storage/cacheFile';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 
 interface SectionCache {
   readSection(sectionIndex: number): Promise<Section | null>;

@@ -17,7 +17,7 @@ import type { Crypto } from '@platform/crypto';
 import { compareRecords, type SnapshotPair } from './compareRecords';
 import { saveNote } from '../annotations/editAnnotation';
 import type { DataChanges } from '../dataChanges';
-import { hashText } from '../storage/hashing';
+import { hashText } from '../storage/hashText';
 
 const REVISION_ID_LENGTH = 24;
 

@@ -6,7 +6,6 @@ import type { PlatformAdapters } from '@platform/adapters';
 
 import { REMOTE_ROOT } from './remoteLayout';
 import { parseSnapshot, serializeSnapshot } from './snapshotFormat';
-import { hashFile } from '../storage/hashing';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
 
 export type ArchiveDependencies = Pick<PlatformAdapters, 'crypto' | 'fileSystem' | 'zipArchive'>;
@@ -26,7 +25,7 @@ async function computeArchiveName(
   path: string,
   dependencies: ArchiveDependencies,
 ): Promise<string> {
-  return `archive-${await hashFile(path, dependencies)}.zip`;
+  return `archive-${await dependencies.fileSystem.hashFile(path)}.zip`;
 }
 
 async function extractSnapshot(

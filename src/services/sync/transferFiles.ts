@@ -17,7 +17,6 @@ import type { Crypto } from '@platform/crypto';
 
 import { getRemotePath, REMOTE_COVERS_DIRECTORY } from './remoteLayout';
 import type { DeleteBookDependencies } from '../library/deleteBook';
-import { hashFile } from '../storage/hashing';
 import { getBaseName, isCoverPath } from '../storage/libraryPaths';
 import { getBookCacheDirectory } from '../storage/paths';
 import { runInTemporaryDirectory } from '../storage/temporaryDirectory';
@@ -37,7 +36,7 @@ async function isCopyIntact(
     const bytes = await dependencies.fileSystem.readBytes(copyPath);
     return isEqual([...bytes.slice(-JPEG_END_MARKER.length)], JPEG_END_MARKER);
   }
-  return getBaseName(path).startsWith(await hashFile(copyPath, dependencies));
+  return getBaseName(path).startsWith(await dependencies.fileSystem.hashFile(copyPath));
 }
 
 /** Stores the server's copy at `path`. Returns false if the server has no intact copy. */
