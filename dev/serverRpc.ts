@@ -1,4 +1,4 @@
-import { decode, encode, ExtensionCodec } from '@msgpack/msgpack';
+import { decode, encode, Encoder, ExtensionCodec } from '@msgpack/msgpack';
 
 /** The functions of the dev server that the preview calls over its WebSocket. */
 export interface ServerFunctions {
@@ -15,9 +15,10 @@ extensionCodec.register({
   decode: bytes => new Error(String(decode(bytes))),
 });
 
+const encoder = new Encoder({ extensionCodec, ignoreUndefined: true });
+
 export const RPC_OPTIONS = {
-  serialize: (message: unknown): Uint8Array =>
-    encode(message, { extensionCodec, ignoreUndefined: true }),
+  serialize: (message: unknown): Uint8Array => encoder.encode(message),
   deserialize: (bytes: ArrayBuffer): unknown => decode(bytes, { extensionCodec }),
   timeout: -1,
 };

@@ -42,6 +42,7 @@ async function readPagesBackwards(services: Services, bytes: Uint8Array) {
 
 for (const [name, bytes, expected] of [
   ['a plain archive', buildCbr(PAGES), 'third,second,first'],
+  ['a compressed archive', buildCbr(PAGES, { isCompressed: true }), 'third,second,first'],
   ['a solid archive', buildCbr(PAGES, { archiveFlags: RAR_FLAGS.solid }), 'third,second,first'],
   ['a truncated archive', buildCbr(PAGES).subarray(0, -10), 'corrupt-file'],
   [
@@ -72,3 +73,22 @@ test('a damaged archive gives intact pages or a typed error', () =>
       { seed: 4, numRuns: 50 },
     ),
   ));
+
+test.describe('a stored page that is longer than a bridge message', () => {
+  const content = 'page'.repeat(300_000);
+  const buildArchive = () => buildCbr({ '1.jpg': Buffer.from(content) });
+
+  test('is copied without passing through the worker page', () =>
+    runWithServices(test.info().outputPath(), async services => {
+      services.fileSystem.appendBase64 = () => Promise.reject(new Error('Unexpected call'));
+
+      expect(await readPagesBackwards(services, buildArchive())).toBe(content);
+    }));
+
+  test('gives corrupt-file if one of its bytes has changed', () =>
+    runWithServices(test.info().outputPath(), async services => {
+      const bytes = buildArchive().fill(0, 600_000, 600_001);
+
+      expect(await readPagesBackwards(services, bytes)).toBe('corrupt-file');
+    }));
+});

@@ -1,12 +1,21 @@
 import { crc32 } from 'node:zlib';
 
 import { zipSync } from 'fflate';
+import { range } from 'lodash-es';
 
 export type ArchiveEntries = Record<string, Uint8Array>;
+
+interface CbrOptions {
+  archiveFlags?: number;
+  entryFlags?: number;
+  isCompressed?: boolean;
+}
 
 export const RAR_FLAGS = { solid: 0x08, encryptedHeaders: 0x80, encryptedEntry: 0x04 };
 
 const RAR_BLOCK_TYPES = { archive: 0x73, file: 0x74, end: 0x7b };
+const RAR_METHODS = { store: 0x30, normal: 0x33 };
+const RAR_FORMAT_VERSION = 29;
 const HAS_DATA_FLAG = 0x8000;
 
 export function buildCbz(entries: ArchiveEntries): Uint8Array {
@@ -22,29 +31,43 @@ function buildRarBlock(type: number, flags: number, fields: Buffer): Buffer {
   return block;
 }
 
-function buildRarFileHeader(name: string, bytes: Uint8Array, flags: number): Buffer {
-  const fields = Buffer.concat([Buffer.alloc(25), Buffer.from(name.replaceAll('/', '\\'))]);
-  fields.writeUInt32LE(bytes.length, 0);
-  fields.writeUInt32LE(bytes.length, 4);
-  fields.writeUInt32LE(crc32(bytes), 9);
-  // Format version 2.0, and the method "store".
-  fields.set([20, 0x30], 17);
-  fields.writeUInt16LE(Buffer.byteLength(name), 19);
-  return buildRarBlock(RAR_BLOCK_TYPES.file, HAS_DATA_FLAG | flags, fields);
+/**
+ * Packs bytes as RAR 2.9 literals. Each has the 8-bit Huffman code that equals it, so they follow
+ * the code tables unchanged. The tables' bits are the block type, 20 code lengths that give the
+ * codes 0, 10 and 11 to "length 8", "length 0" and "a run of zeros", and 404 lengths in those codes.
+ */
+function packLiterals(bytes: Uint8Array): Buffer {
+  const lengthCodeLengths = range(20).map(symbol => ({ 0: '0010', 8: '0001', 19: '0010' })[symbol]);
+  const runOf73Zeros = '110111110';
+  const tableBits = [
+    '00',
+    ...lengthCodeLengths.map(bits => bits ?? '0000'),
+    '0'.repeat(256),
+    runOf73Zeros.repeat(2),
+    '10'.repeat(2),
+  ].join('');
+  const tables = tableBits.match(/.{8}/g)!.map(bits => parseInt(bits, 2));
+  return Buffer.concat([Buffer.from(tables), bytes]);
 }
 
-/** Builds an uncompressed RAR4 archive. */
-export function buildCbr(
-  entries: ArchiveEntries,
-  { archiveFlags = 0, entryFlags = 0 }: { archiveFlags?: number; entryFlags?: number } = {},
-): Uint8Array {
+function buildRarEntry(name: string, bytes: Uint8Array, options: CbrOptions): Uint8Array[] {
+  const { entryFlags = 0, isCompressed = false } = options;
+  const data = isCompressed ? packLiterals(bytes) : bytes;
+  const fields = Buffer.concat([Buffer.alloc(25), Buffer.from(name.replaceAll('/', '\\'))]);
+  fields.writeUInt32LE(data.length, 0);
+  fields.writeUInt32LE(bytes.length, 4);
+  fields.writeUInt32LE(crc32(bytes), 9);
+  fields.set([RAR_FORMAT_VERSION, isCompressed ? RAR_METHODS.normal : RAR_METHODS.store], 17);
+  fields.writeUInt16LE(Buffer.byteLength(name), 19);
+  return [buildRarBlock(RAR_BLOCK_TYPES.file, HAS_DATA_FLAG | entryFlags, fields), data];
+}
+
+/** Builds a RAR4 archive. */
+export function buildCbr(entries: ArchiveEntries, options: CbrOptions = {}): Uint8Array {
   return Buffer.concat([
     Buffer.from('Rar!\x1a\x07\0'),
-    buildRarBlock(RAR_BLOCK_TYPES.archive, archiveFlags, Buffer.alloc(6)),
-    ...Object.entries(entries).flatMap(([name, bytes]) => [
-      buildRarFileHeader(name, bytes, entryFlags),
-      bytes,
-    ]),
+    buildRarBlock(RAR_BLOCK_TYPES.archive, options.archiveFlags ?? 0, Buffer.alloc(6)),
+    ...Object.entries(entries).flatMap(([name, bytes]) => buildRarEntry(name, bytes, options)),
     buildRarBlock(RAR_BLOCK_TYPES.end, 0, Buffer.alloc(0)),
   ]);
 }

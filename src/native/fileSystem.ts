@@ -52,6 +52,8 @@ export const fileSystem: FileSystem = {
   writeFile: async (path, content) => prepareTargetFile(path).write(content),
   copyFromUri: async (sourceUri, path) => new File(sourceUri).copy(prepareTargetFile(path)),
   appendBytes: async (path, bytes) => new File(getDataUri(path)).write(bytes, { append: true }),
+  appendBase64: async (path, base64) =>
+    new File(getDataUri(path)).write(base64, { append: true, encoding: 'base64' }),
   deleteEntry: async path => findEntry(path)?.delete(),
 
   async clearSystemCache() {

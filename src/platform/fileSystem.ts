@@ -26,6 +26,8 @@ export interface FileSystem {
   writeFile(path: string, content: string | Uint8Array): Promise<void>;
   /** Appends to a file that exists. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Like `appendBytes`. The bytes are decoded outside JavaScript. */
+  appendBase64(path: string, base64: string): Promise<void>;
   /** Copies a file from outside the data directory, such as a `content://` URI. */
   copyFromUri(sourceUri: string, targetPath: string): Promise<void>;
   /** Moves a file or a directory. Replacing an existing target is not atomic. */

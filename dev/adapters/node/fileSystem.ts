@@ -44,6 +44,7 @@ export function createNodeFileSystem(resolvePath: PathResolver): FileSystem {
     // No stand-in writes outside the data directory.
     clearSystemCache: async () => {},
     appendBytes: async (path, bytes) => fs.appendFile(resolvePath(path), bytes),
+    appendBase64: async (path, base64) => fs.appendFile(resolvePath(path), base64, 'base64'),
     getUri: path => pathToFileURL(resolvePath(path)).href,
     hasEntry: async path => existsSync(resolvePath(path)),
     getSizeBytes: async path => measureEntry(resolvePath(path)),

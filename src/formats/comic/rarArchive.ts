@@ -1,31 +1,19 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
-
-import {
-  RAR_CHUNK_SIZE_BYTES,
-  type RarListing,
-  type WorkerPageFunctions,
-} from '@platform/rpc/workerPage';
+import type { RarListing } from '@platform/rpc/workerPage';
 import type { ZipArchive } from '@platform/zipArchive';
 
 import { isSafeEntryName } from '../bookArchive';
 import { BookOpenError } from '../bookOpenError';
 import type { ParserDependencies } from '../bookParser';
 import { assertWithinLimit, MAX_DOCUMENT_SIZE_BYTES } from '../limits';
+import { copyStoredRarEntry, unpackRarEntry } from './extractRarEntry';
 
 interface RarArchive extends Omit<ZipArchive, 'createArchive'> {
   loadListing(archivePath: string): Promise<RarListing>;
 }
 
-async function readOutput(page: WorkerPageFunctions, sizeBytes: number): Promise<Uint8Array> {
-  const bytes = new Uint8Array(sizeBytes);
-  for (let offset = 0; offset < sizeBytes; offset += RAR_CHUNK_SIZE_BYTES) {
-    bytes.set(fromBase64(await page.readRarOutputChunk(offset)), offset);
-  }
-  return bytes;
-}
-
 /** Gives one RAR file the zip interface. UnRAR is WebAssembly, so it runs in the worker page. */
-export function createRarArchive({ fileSystem, workerPage }: ParserDependencies): RarArchive {
+export function createRarArchive(dependencies: ParserDependencies): RarArchive {
+  const { workerPage } = dependencies;
   let listing: RarListing | undefined;
   const writtenNames = new Set<string>();
 
@@ -50,13 +38,15 @@ export function createRarArchive({ fileSystem, workerPage }: ParserDependencies)
         ({ name, headerIndex }) =>
           headerIndex <= lastHeaderIndex && isSafeEntryName(name) && !writtenNames.has(name),
       );
-      for (const { name, headerIndex, sizeBytes } of pendingEntries) {
-        assertWithinLimit('document-size-limit', sizeBytes, MAX_DOCUMENT_SIZE_BYTES);
-        const bytes = await workerPage.runJob(archivePath, async page =>
-          readOutput(page, await page.unpackRarEntry(archivePath, headerIndex)),
-        );
-        await fileSystem.writeFile(`${outputDirectory}/${name}`, bytes);
-        writtenNames.add(name);
+      for (const entry of pendingEntries) {
+        assertWithinLimit('document-size-limit', entry.sizeBytes, MAX_DOCUMENT_SIZE_BYTES);
+        const extraction = { archivePath, entry, outputPath: `${outputDirectory}/${entry.name}` };
+        const isCopied =
+          entry.isStored && !isSolid && (await copyStoredRarEntry(extraction, dependencies));
+        if (!isCopied) {
+          await unpackRarEntry(extraction, dependencies);
+        }
+        writtenNames.add(entry.name);
       }
     },
   };

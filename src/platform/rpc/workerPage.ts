@@ -1,14 +1,20 @@
 import type { ZipEntry } from '../zipArchive';
 import type { PdfEngineFunctions, PdfFunctions } from './pdfFunctions';
 
-export const MAX_CHUNK_SIZE_BYTES = 1024 * 1024;
+/** Larger messages raise the peak memory of a long transfer, and smaller ones slow it down. */
+export const MAX_CHUNK_SIZE_BYTES = 128 * 1024;
 
-/** Small messages are garbage-collected at once, where large ones pile up during an extraction. */
-export const RAR_CHUNK_SIZE_BYTES = 64 * 1024;
+export interface RarEntry extends ZipEntry {
+  /** Counts directories too. */
+  headerIndex: number;
+  /** True if the entry is not compressed. */
+  isStored: boolean;
+  crc32: number;
+}
 
 export interface RarListing {
-  /** The files in archive order. `headerIndex` counts directories too. */
-  entries: (ZipEntry & { headerIndex: number })[];
+  /** The files in archive order. */
+  entries: RarEntry[];
   isSolid: boolean;
   hasEncryptedHeaders: boolean;
 }
@@ -16,9 +22,11 @@ export interface RarListing {
 /** The input file is a RAR archive. It stays open across the jobs that pass one `archiveId`. */
 export interface RarFunctions {
   listRarEntries(archiveId: string): Promise<RarListing>;
+  /** Returns the offset of an entry's data, or null if it is too short to be told from a header. */
+  locateRarEntry(archiveId: string, headerIndex: number): Promise<number | null>;
   /** Unpacks one entry in the page's memory, and returns its size in bytes. */
   unpackRarEntry(archiveId: string, headerIndex: number): Promise<number>;
-  /** Returns at most `RAR_CHUNK_SIZE_BYTES` bytes of that entry as base64. */
+  /** Returns at most `MAX_CHUNK_SIZE_BYTES` bytes of that entry as base64. */
   readRarOutputChunk(offset: number): Promise<string>;
 }
 

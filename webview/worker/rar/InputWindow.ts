@@ -1,10 +1,10 @@
 import { range } from 'lodash-es';
 
-import { RAR_CHUNK_SIZE_BYTES, type InputFileFunctions } from '@platform/rpc/workerPage';
+import type { InputFileFunctions } from '@platform/rpc/workerPage';
 
 import { reuseBuffer } from './reuseBuffer';
 import type { SeekOrigin } from './unrar';
-import { readInputRange } from '../../inputFile';
+import { readInputInto, readInputRange } from '../../inputFile';
 
 const BLOCK_SIZE_BYTES = 1024;
 
@@ -50,11 +50,7 @@ export class InputWindow {
   /** Replaces the data that was loaded before. */
   async loadData(offset: number, length: number): Promise<void> {
     const bytes = reuseBuffer(this.data.bytes, this.clampLength(offset, length));
-    for (let start = 0; start < bytes.length; start += RAR_CHUNK_SIZE_BYTES) {
-      const chunkLength = Math.min(RAR_CHUNK_SIZE_BYTES, bytes.length - start);
-      bytes.set(await readInputRange(this.host, offset + start, chunkLength), start);
-    }
-    this.data = { offset, bytes };
+    this.data = { offset, bytes: await readInputInto(this.host, offset, bytes) };
   }
 
   seekTo(offset: number, origin: SeekOrigin): void {

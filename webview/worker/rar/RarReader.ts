@@ -7,6 +7,7 @@ import {
   ARCHIVE_FLAGS,
   ENTRY_FLAGS,
   loadUnrar,
+  STORE_METHOD,
   UNRAR_ERROR_CODES,
   type UnrarArchive,
   type UnrarModule,
@@ -91,6 +92,23 @@ export class RarReader {
     return this.listing;
   }
 
+  /** UnRAR does not report where an entry's data is, so this unpacks it and takes the first miss. */
+  async locateEntry(headerIndex: number): Promise<number | null> {
+    await this.listEntries();
+    await this.input.loadData(0, 0);
+    const cursor = this.openArchive(false);
+    try {
+      while (cursor.nextHeaderIndex < headerIndex) {
+        await this.processEntry(cursor, true);
+      }
+      cursor.archive.getFileHeader();
+      cursor.archive.readFile(false);
+      return this.input.missedRange?.offset ?? null;
+    } finally {
+      this.closeArchive();
+    }
+  }
+
   /** Unpacks an entry to `output`. Entries that are requested in order share one pass. */
   async unpackEntry(headerIndex: number): Promise<void> {
     await this.listEntries();
@@ -154,9 +172,14 @@ export class RarReader {
         break;
       }
       if (!(header.flags & ENTRY_FLAGS.directory)) {
-        const { name, unpSize: sizeBytes } = header;
-        const isEncrypted = (header.flags & ENTRY_FLAGS.encrypted) !== 0;
-        listing.entries.push({ name, sizeBytes, isEncrypted, headerIndex });
+        listing.entries.push({
+          name: header.name,
+          sizeBytes: header.unpSize,
+          isEncrypted: (header.flags & ENTRY_FLAGS.encrypted) !== 0,
+          isStored: header.method === STORE_METHOD,
+          crc32: header.crc,
+          headerIndex,
+        });
       }
       this.assertSuccess(archive.readFile(true));
     }

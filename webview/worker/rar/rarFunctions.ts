@@ -1,7 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
 import {
-  RAR_CHUNK_SIZE_BYTES,
+  MAX_CHUNK_SIZE_BYTES,
   type InputFileFunctions,
   type RarFunctions,
 } from '@platform/rpc/workerPage';
@@ -22,6 +22,9 @@ export function createRarFunctions(getHost: () => InputFileFunctions): RarFuncti
   return {
     listRarEntries: async archiveId => (await openReader(archiveId)).listEntries(),
 
+    locateRarEntry: async (archiveId, headerIndex) =>
+      (await openReader(archiveId)).locateEntry(headerIndex),
+
     async unpackRarEntry(archiveId, headerIndex) {
       const reader = await openReader(archiveId);
       await reader.unpackEntry(headerIndex);
@@ -32,7 +35,7 @@ export function createRarFunctions(getHost: () => InputFileFunctions): RarFuncti
       if (!current) {
         throw new Error('readRarOutputChunk was called before unpackRarEntry');
       }
-      return toBase64(current.reader.output.subarray(offset, offset + RAR_CHUNK_SIZE_BYTES));
+      return toBase64(current.reader.output.subarray(offset, offset + MAX_CHUNK_SIZE_BYTES));
     },
   };
 }

@@ -7,6 +7,7 @@ import wasmBinary from 'node-unrar-js/esm/js/unrar.wasm';
 export const UNRAR_ERROR_CODES = { endOfArchive: 10, missingPassword: 22 };
 export const ARCHIVE_FLAGS = { solid: 0x08, encryptedHeaders: 0x80 };
 export const ENTRY_FLAGS = { encrypted: 0x04, directory: 0x20 };
+export const STORE_METHOD = 0x30;
 
 export interface UnrarState {
   errCode: number;
@@ -18,6 +19,8 @@ export interface UnrarFileHeader {
   flags: number;
   packSize: number;
   unpSize: number;
+  method: number;
+  crc: number;
 }
 
 export interface UnrarArchive {
