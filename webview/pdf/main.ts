@@ -28,6 +28,8 @@ interface ViewerParts {
   navigator: PdfNavigator;
 }
 
+/** The mounted pages, which a zoom draws again. */
+const PARSED_PAGE_COUNT = 4;
 const SELECTION_ALPHA_HEX = '55';
 const ZOOM_REPORT_INTERVAL_MS = 250;
 
@@ -62,7 +64,7 @@ async function startViewer(
   settings: PdfPageSettings,
   locator: Locator,
 ): Promise<ViewerParts> {
-  const source = await PdfSource.openInput(host, options.password);
+  const source = await PdfSource.openInput(host, options.password, PARSED_PAGE_COUNT);
   const word = locator.offset > 0 ? await findWordAtLocator(source, locator) : undefined;
   const pageIndex = word?.pageIndex ?? locator.sectionIndex;
   const box = await source.runWithPage(0, getPageBox);

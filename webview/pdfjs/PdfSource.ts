@@ -10,8 +10,6 @@ import { createPageReflower, type PageReflower } from './pageReflower';
 
 /** pdf.js never frees a range that it has read, so the document is reopened after this many bytes. */
 const MAX_RETAINED_SIZE_BYTES = 32 * 1024 * 1024;
-/** The number of pages whose decoded images and drawing operators stay in memory. */
-const PARSED_PAGE_COUNT = 4;
 
 /** The host's input file, opened with pdf.js in a bounded amount of memory. */
 export class PdfSource {
@@ -22,20 +20,24 @@ export class PdfSource {
   private runningTaskCount = 0;
   private current: Promise<OpenDocument>;
   private reflower?: PageReflower;
-  private readonly parsedPages = new LRUCache<number, PDFPageProxy>({
-    max: PARSED_PAGE_COUNT,
-    dispose: page => page.cleanup(),
-  });
+  private readonly parsedPages: LRUCache<number, PDFPageProxy>;
 
   private constructor(
     private readonly host: WorkerHostFunctions,
     private readonly password: string | null,
+    parsedPageCount: number,
   ) {
+    this.parsedPages = new LRUCache({ max: parsedPageCount, dispose: page => page.cleanup() });
     this.current = this.loadDocument();
   }
 
-  static async openInput(host: WorkerHostFunctions, password: string | null): Promise<PdfSource> {
-    const source = new PdfSource(host, password);
+  /** `parsedPageCount` pages keep their decoded images and drawing operators in memory. */
+  static async openInput(
+    host: WorkerHostFunctions,
+    password: string | null,
+    parsedPageCount: number,
+  ): Promise<PdfSource> {
+    const source = new PdfSource(host, password, parsedPageCount);
     await source.current;
     return source;
   }

@@ -16,6 +16,8 @@ type OutlineItems = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>;
 
 /** The book that is being read, and one that is being imported or converted. */
 const MAX_OPEN_DOCUMENT_COUNT = 2;
+/** Enough for the figures of one page to share its decoded images. */
+const PARSED_PAGE_COUNT = 1;
 const MAX_TEXT_DETECTION_SIZE_BYTES = 16 * 1024 * 1024;
 /** Text detection first reads this many pages spread over the file, and then those between them. */
 const TEXT_DETECTION_SPREAD = 8;
@@ -26,7 +28,6 @@ const JPEG_QUALITY = 0.85;
 async function readInfo(document: PDFDocumentProxy): Promise<PdfInfo> {
   const fields = (await document.getMetadata()).info as Record<string, string | null | undefined>;
   const preferences: { Direction?: string } | null = await document.getViewerPreferences();
-  const { runs } = await extractText(await document.getPage(Math.ceil(document.numPages / 2)));
   return {
     pageCount: document.numPages,
     readingDirection: preferences?.Direction === 'R2L' ? 'rtl' : 'ltr',
@@ -35,7 +36,6 @@ async function readInfo(document: PDFDocumentProxy): Promise<PdfInfo> {
     subject: fields.Subject ?? '',
     keywords: fields.Keywords ?? '',
     language: fields.Language ?? '',
-    sampleText: runs.map(run => run.text).join(' '),
   };
 }
 
@@ -74,7 +74,8 @@ export function createPdfFunctions(getHost: () => WorkerHostFunctions): PdfFunct
   });
 
   function openSource({ documentId, password }: PdfHandle): Promise<PdfSource> {
-    const opening = sourcesById.get(documentId) ?? PdfSource.openInput(getHost(), password);
+    const opening =
+      sourcesById.get(documentId) ?? PdfSource.openInput(getHost(), password, PARSED_PAGE_COUNT);
     sourcesById.set(documentId, opening);
     opening.catch(() => sourcesById.delete(documentId));
     return opening;
@@ -90,6 +91,12 @@ export function createPdfFunctions(getHost: () => WorkerHostFunctions): PdfFunct
         }
         throw error;
       }
+    },
+
+    async readPdfSampleText(handle) {
+      const source = await openSource(handle);
+      const { runs } = await source.runWithPage(Math.ceil(source.pageCount / 2) - 1, extractText);
+      return runs.map(run => run.text).join(' ');
     },
 
     async readPdfOutline(handle) {

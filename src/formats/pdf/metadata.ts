@@ -30,7 +30,6 @@ export function readPdfMetadata(info: PdfInfo): BookMetadata {
       .map(normalizeLabel)
       .filter(author => !JUNK_AUTHOR_PATTERN.test(author)),
     language: LANGUAGE_TAG_PATTERN.test(info.language) ? info.language : null,
-    sampleText: info.sampleText,
     description: normalizeLabel(info.subject) || null,
     subjects: splitList(normalizeLabel(info.keywords)),
   };

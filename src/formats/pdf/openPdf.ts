@@ -43,7 +43,10 @@ export async function openPdf(
   }
 
   return {
-    readMetadata: async () => readPdfMetadata(info),
+    readMetadata: async () => ({
+      ...readPdfMetadata(info),
+      sampleText: await runJob(page => page.readPdfSampleText(handle)),
+    }),
     extractCover: () => writeImage('cover.jpg', { pageIndex: 0, box: null }),
 
     async readStructure() {

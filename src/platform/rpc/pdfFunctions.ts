@@ -16,14 +16,14 @@ export interface PdfInfo {
   subject: string;
   keywords: string;
   language: string;
-  /** The text of the middle page, in no particular order. */
-  sampleText: string;
 }
 
 /** The worker page's functions for an input file that is a PDF. */
 export interface PdfFunctions {
   /** Returns null if the file needs a password other than the handle's. */
   readPdfInfo(handle: PdfHandle): Promise<PdfInfo | null>;
+  /** Returns the text of the middle page, in no particular order. */
+  readPdfSampleText(handle: PdfHandle): Promise<string>;
   readPdfOutline(handle: PdfHandle): Promise<TocEntry[]>;
   /** Returns true if any page has text. Of a large file, only a sample of pages is read. */
   detectPdfText(handle: PdfHandle): Promise<boolean>;

@@ -18,6 +18,11 @@ export async function storeLocator(
   return createStoredLocator(locator, text);
 }
 
+/** Such a locator needs no quote, which for a PDF would mean extracting the page's text. */
+export function isPageTop(publication: Publication, { offset }: Locator): boolean {
+  return publication.structure.isPageBased === true && offset === 0;
+}
+
 /** Returns the start of the book for a null `storedLocator`. */
 export async function restoreLocator(
   publication: Publication,
@@ -27,6 +32,9 @@ export async function restoreLocator(
     return START_LOCATOR;
   }
   const sectionIndex = Math.min(storedLocator.sectionIndex, publication.sectionCount - 1);
+  if (isPageTop(publication, storedLocator)) {
+    return { sectionIndex, offset: 0 };
+  }
   const { text } = await publication.loadSection(sectionIndex);
   if (publication.structure.isPageBased && text === '') {
     return { sectionIndex, offset: storedLocator.offset };

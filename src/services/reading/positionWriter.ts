@@ -3,12 +3,12 @@ import { Mutex } from 'async-mutex';
 import type { Database } from '@database/database';
 import { insertRecentPosition } from '@database/queries/recentPositions';
 import type { RecentPositionReason } from '@database/tables/recentPositions';
-import type { Locator } from '@formats/locator';
+import { createStoredLocator, type Locator } from '@formats/locator';
 import type { Publication } from '@formats/publication';
 
 import type { DataChanges } from '../dataChanges';
 import { savePosition } from './savePosition';
-import { storeLocator } from '../publication/locators';
+import { isPageTop, storeLocator } from '../publication/locators';
 
 /** Writes the positions of one book in the order of the calls. */
 export interface PositionWriter {
@@ -31,9 +31,12 @@ export function createPositionWriter(
   const mutex = new Mutex();
   return {
     writePosition: (locator, progress) =>
-      mutex.runExclusive(async () =>
-        savePosition(database, bookId, await storeLocator(publication, locator), progress),
-      ),
+      mutex.runExclusive(async () => {
+        const storedLocator = isPageTop(publication, locator)
+          ? createStoredLocator(locator, '')
+          : await storeLocator(publication, locator);
+        await savePosition(database, bookId, storedLocator, progress);
+      }),
 
     writeRecentPosition: (locator, reason) =>
       mutex.runExclusive(async () => {

@@ -7,11 +7,11 @@ const SENTENCE_END_PATTERN = /[.!?…؟。！？][\p{Pf}\p{Pi}\p{Pe}"']*$/u;
 
 /** Returns the direction of most letters of `text`, or null if it has none. */
 export function getTextDirection(text: string): 'ltr' | 'rtl' | null {
-  const letterCount = text.match(LETTER_PATTERN)?.length ?? 0;
-  if (letterCount === 0) {
-    return null;
+  const rightToLeftCount = text.match(RIGHT_TO_LEFT_LETTER_PATTERN)?.length ?? 0;
+  if (rightToLeftCount === 0) {
+    return text.search(LETTER_PATTERN) === -1 ? null : 'ltr';
   }
-  return 2 * (text.match(RIGHT_TO_LEFT_LETTER_PATTERN)?.length ?? 0) > letterCount ? 'rtl' : 'ltr';
+  return 2 * rightToLeftCount > (text.match(LETTER_PATTERN)?.length ?? 0) ? 'rtl' : 'ltr';
 }
 
 /**

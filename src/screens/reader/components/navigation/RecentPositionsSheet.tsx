@@ -64,6 +64,7 @@ function RecentPositionList(): ReactNode {
 function PositionRow({ position }: { position: RecentPosition }): ReactElement {
   const { publication, closePanel, jumpToLocator } = useReader();
   const { chapter, progress } = summarizePosition(publication.getIndex(), position.locator);
+  const quote = position.locator.quote.replaceAll('\n', ' ').trim();
 
   async function openPosition(): Promise<void> {
     closePanel();
@@ -76,9 +77,11 @@ function PositionRow({ position }: { position: RecentPosition }): ReactElement {
       <Text variant="titleSmall" numberOfLines={1}>
         {compact([formatPercent(progress), formatChapterTitle(chapter)]).join(' · ')}
       </Text>
-      <Quotation variant="bodyMedium" numberOfLines={1}>
-        {position.locator.quote.replaceAll('\n', ' ').trim()}…
-      </Quotation>
+      {quote !== '' && (
+        <Quotation variant="bodyMedium" numberOfLines={1}>
+          {quote}…
+        </Quotation>
+      )}
       <SecondaryText variant="bodySmall">
         {getMessage(`reader.recentPositions.reason.${position.reason}`)} ·{' '}
         {formatRelativeTime(position.createdAt)}
