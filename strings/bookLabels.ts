@@ -33,6 +33,12 @@ export function formatChapterTitle(chapter: { title: string } | null): string {
     : title;
 }
 
+export function formatTimeLeft(duration: string, hasChapters: boolean): string {
+  return getMessage(hasChapters ? 'reader.timeLeftInChapter' : 'reader.timeLeftInBook', {
+    duration,
+  });
+}
+
 export function formatLanguage(languageTag: string): string {
   return ISO6391.getName(languageTag.toLowerCase().split('-')[0]) || languageTag.toUpperCase();
 }

@@ -53,6 +53,8 @@ export function findChapterAfter({ chapters }: PublicationIndex, locator: Locato
 export interface PositionSummary {
   progress: number;
   chapter: Chapter | null;
+  hasChapters: boolean;
+  /** In a book without chapters, this is `bookRemainingLength`. */
   chapterRemainingLength: number;
   bookRemainingLength: number;
   /** Null unless the book is page-based. */
@@ -67,6 +69,7 @@ export function summarizePosition(index: PublicationIndex, locator: Locator): Po
   return {
     progress: getProgress(index, locator),
     chapter: findChapterAt(index, locator),
+    hasChapters: index.chapters.length > 0,
     chapterRemainingLength: Math.max(0, chapterEnd - position),
     bookRemainingLength: Math.max(0, bookEnd - position),
     page: index.isPageBased

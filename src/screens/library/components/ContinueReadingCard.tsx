@@ -15,7 +15,7 @@ import { getBookKind } from '@formats/bookFormat';
 import { usePositionSummaryQuery } from '@hooks/usePositionSummaryQuery';
 import { useStartListening } from '@hooks/useReadAloud';
 import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
-import { formatAuthor, formatChapterTitle } from '@strings/bookLabels';
+import { formatAuthor, formatChapterTitle, formatTimeLeft } from '@strings/bookLabels';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
@@ -33,9 +33,7 @@ export function ContinueReadingCard({ book }: { book: Book }): ReactElement {
         formatChapterTitle(summary.chapter),
         summary.page
           ? getMessage('reader.pageOfTotal', summary.page)
-          : getMessage('reader.timeLeftInChapter', {
-              duration: formatReadingTime(summary.chapterRemainingLength),
-            }),
+          : formatTimeLeft(formatReadingTime(summary.chapterRemainingLength), summary.hasChapters),
       ]
     : [formatAuthor(book)];
 

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SecondaryText } from '@components/Typography';
 import { useReadingTimeFormatter } from '@hooks/useReadingTimeFormatter';
-import { formatChapterTitle } from '@strings/bookLabels';
+import { formatChapterTitle, formatTimeLeft } from '@strings/bookLabels';
 import { formatPercent } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@theme/tokens';
@@ -31,9 +31,10 @@ export function PageHeader(): ReactElement {
 }
 
 export function PageFooter(): ReactElement {
-  const { book, publication } = useReader();
+  const { book } = useReader();
   const formatReadingTime = useReadingTimeFormatter(book.language);
   const duration = useReaderState(state => formatReadingTime(state.summary.chapterRemainingLength));
+  const hasChapters = useReaderState(state => state.summary.hasChapters);
   const percent = useReaderState(state => formatPercent(state.summary.progress));
   const isAtBookEnd = useReaderState(state => state.location?.isAtBookEnd);
   const isTimeCovered = useReaderState(
@@ -42,18 +43,13 @@ export function PageFooter(): ReactElement {
   const { bottom, left, right } = useStableInsets();
   const paddingHorizontal = Math.max(SPACING.xl, left, right);
 
-  const timeLeftKey =
-    publication.getIndex().chapters.length > 0
-      ? 'reader.timeLeftInChapter'
-      : 'reader.timeLeftInBook';
+  const timeLeft = isAtBookEnd
+    ? getMessage('reader.endOfBook')
+    : formatTimeLeft(duration, hasChapters);
 
   return (
     <View style={[styles.margin, styles.footer, { bottom, paddingHorizontal }]}>
-      <MarginText>
-        {isTimeCovered
-          ? ''
-          : getMessage(isAtBookEnd ? 'reader.endOfBook' : timeLeftKey, { duration })}
-      </MarginText>
+      <MarginText>{isTimeCovered ? '' : timeLeft}</MarginText>
       <MarginText>{percent}</MarginText>
     </View>
   );
