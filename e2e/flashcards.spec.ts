@@ -75,3 +75,29 @@ test.describe('with the sample library', () => {
     await expect(page.getByRole('heading', { name: '6 cards' })).toBeVisible();
   });
 });
+
+test.describe('with more cards than the list first loads', () => {
+  test.beforeEach(async ({ app }) => {
+    app.queryDatabase(`
+      WITH RECURSIVE numbers(n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers LIMIT 150)
+      INSERT INTO flashcards (id, front, back, ease, interval_days, due_at, reps, created_at, updated_at, device_id)
+      SELECT n, 'Word ' || n || '.', '', 2.5, 1, '2099-01-01', 1, n, 0, 'test' FROM numbers RETURNING 1`);
+    await app.launchApp();
+    await openFlashcards(app);
+  });
+
+  test('a search finds the oldest card', async ({ page }) => {
+    await page.getByRole('searchbox').fill('word 1.');
+
+    await expect(page.getByText('Word 1.', { exact: true })).toBeVisible();
+  });
+
+  test('scrolling reaches the oldest card', async ({ page }) => {
+    await page.getByText('Word 150.').hover();
+
+    await expect(async () => {
+      await page.mouse.wheel(0, 5000);
+      await expect(page.getByText('Word 1.', { exact: true })).toBeVisible({ timeout: 500 });
+    }).toPass();
+  });
+});

@@ -1,12 +1,9 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { clamp } from 'lodash-es';
 
 import type { BookCriteria } from '@database/queries/bookCriteria';
 import {
@@ -22,34 +19,14 @@ import { findBook, type Book } from '@database/queries/books';
 import type { BookFormat } from '@formats/bookFormat';
 import { findNextBook, type NextBook } from '@services/library/findNextBook';
 
+import { usePagedQuery } from './usePagedQuery';
 import { useServices } from './useServices';
 
-const MIN_PAGE_SIZE = 48;
-const MAX_PAGE_SIZE = 960;
-
-/** Pages grow with the offset, so that a long list takes few queries to refresh. */
-function getPageSize(offset: number): number {
-  return clamp(offset, MIN_PAGE_SIZE, MAX_PAGE_SIZE);
-}
-
-function flattenPages({ pages }: InfiniteData<ListedBook[]>): ListedBook[] {
-  return pages.flat();
-}
-
-/** Loads a listing page by page. */
 export function useBooksQuery(listing: BookListing): UseInfiniteQueryResult<ListedBook[]> {
   const { database } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['books', 'pages', listing],
-    queryFn: ({ pageParam: offset }) =>
-      listBookPage(database, listing, getPageSize(offset), offset),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length < getPageSize(offset) ? null : offset + page.length,
-    select: flattenPages,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  return usePagedQuery(['books', 'pages', listing], ({ limit, offset }) =>
+    listBookPage(database, listing, limit, offset),
+  );
 }
 
 /** Loads the `limit` most recent books that match. */

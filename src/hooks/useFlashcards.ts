@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   countFlashcards,
@@ -11,9 +11,14 @@ import {
 import { useServices } from './useServices';
 import { useToday } from './useToday';
 
-export function useFlashcardsQuery(): UseQueryResult<Flashcard[]> {
+export function useFlashcardsQuery(limit?: number): UseQueryResult<Flashcard[]> {
   const { database } = useServices();
-  return useQuery({ queryKey: ['flashcards', 'all'], queryFn: () => listFlashcards(database) });
+  return useQuery({
+    queryKey: ['flashcards', 'newest', limit],
+    queryFn: () => listFlashcards(database, limit),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
 }
 
 export function useFlashcardQuery(flashcardId: string): UseQueryResult<Flashcard | null> {

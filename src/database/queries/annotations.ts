@@ -15,6 +15,7 @@ import {
 import { START_LOCATOR, type Locator } from '@formats/locator';
 
 import type { QueryContext } from '../database';
+import type { PageRange } from '../pageRange';
 import { createEditStamp, type syncColumns } from '../syncColumns';
 import type { Book } from './books';
 import { annotations, type AnnotationType, type HighlightColor } from '../tables/annotations';
@@ -75,11 +76,6 @@ function buildCondition({ bookId, color, type, foldedQuery }: AnnotationFilter):
   );
 }
 
-interface PageRange {
-  limit: number;
-  offset?: number;
-}
-
 function selectAnnotations(
   { orm }: QueryContext,
   condition: SQL | undefined,
@@ -97,7 +93,7 @@ function selectAnnotations(
       annotations.sortKey,
       annotations.id,
     );
-  return page ? query.limit(page.limit).offset(page.offset ?? 0) : query;
+  return page ? query.limit(page.limit).offset(page.offset) : query;
 }
 
 /** Lists annotations in reading order, grouped by book with the most recently read one first. */

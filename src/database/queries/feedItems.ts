@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, isNull, notInArray, sql } from 'drizzle
 import { omit } from 'lodash-es';
 
 import type { QueryContext } from '../database';
+import type { PageRange } from '../pageRange';
 import { books } from '../tables/books';
 import { feedItems, feeds } from '../tables/feeds';
 
@@ -23,7 +24,7 @@ const IS_ITEM_OF_LIVE_FEED = and(eq(feeds.id, feedItems.feedId), isNull(feeds.de
 export function listFeedItems(
   { orm }: QueryContext,
   feedId: string | null,
-  { offset, limit }: { offset: number; limit: number },
+  { offset, limit }: PageRange,
 ): Promise<ListedFeedItem[]> {
   return orm
     .select(omit(ITEM_COLUMNS, 'content'))

@@ -49,18 +49,20 @@ function selectFlashcards(
   { orm }: QueryContext,
   condition: SQL | undefined,
   order: SQL[],
+  limit?: number,
 ): Promise<Flashcard[]> {
-  return orm
+  const query = orm
     .select({ ...getTableColumns(flashcards), bookTitle: books.title })
     .from(flashcards)
     .leftJoin(books, and(eq(books.id, flashcards.bookId), isNull(books.deletedAt)))
     .where(and(isNull(flashcards.deletedAt), condition))
     .orderBy(...order);
+  return limit === undefined ? query : query.limit(limit);
 }
 
-/** Lists all cards, the newest first. */
-export function listFlashcards(context: QueryContext): Promise<Flashcard[]> {
-  return selectFlashcards(context, undefined, [desc(flashcards.createdAt)]);
+/** Lists the newest cards first, and all of them without a `limit`. */
+export function listFlashcards(context: QueryContext, limit?: number): Promise<Flashcard[]> {
+  return selectFlashcards(context, undefined, [desc(flashcards.createdAt)], limit);
 }
 
 export async function findFlashcard(

@@ -28,7 +28,7 @@ export function useAnnotationPreview(
   const { data } = useQuery({
     queryKey: ['annotations', 'preview', filter, limit],
     queryFn: async () => ({
-      annotations: await listAnnotations(database, filter, { limit }),
+      annotations: await listAnnotations(database, filter, { offset: 0, limit }),
       totalCount: await countAnnotations(database, filter),
     }),
     placeholderData: keepPreviousData,

@@ -1,9 +1,4 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   findFeedItem,
@@ -12,9 +7,8 @@ import {
   type ListedFeedItem,
 } from '@database/queries/feedItems';
 import { listFeeds, type Feed } from '@database/queries/feeds';
+import { usePagedQuery } from '@hooks/usePagedQuery';
 import { useServices } from '@hooks/useServices';
-
-const PAGE_SIZE = 50;
 
 export function useFeedsQuery(): UseQueryResult<Feed[]> {
   const { database } = useServices();
@@ -23,15 +17,7 @@ export function useFeedsQuery(): UseQueryResult<Feed[]> {
 
 export function useFeedItemsQuery(feedId: string | null): UseInfiniteQueryResult<ListedFeedItem[]> {
   const { database } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['feeds', 'items', feedId],
-    queryFn: ({ pageParam }) =>
-      listFeedItems(database, feedId, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) =>
-      page.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined,
-    select: ({ pages }) => pages.flat(),
-  });
+  return usePagedQuery(['feeds', 'items', feedId], page => listFeedItems(database, feedId, page));
 }
 
 export function useFeedItemQuery(itemId: number): UseQueryResult<FeedItem | null> {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -12,7 +12,7 @@ import { ListSkeleton } from '@components/ListSkeleton';
 import { Touchable } from '@components/Touchable';
 import { Quotation, SecondaryText, SectionHeading } from '@components/Typography';
 import type { Flashcard } from '@database/queries/flashcards';
-import { useFlashcardsQuery } from '@hooks/useFlashcards';
+import { useFlashcardCountsQuery, useFlashcardsQuery } from '@hooks/useFlashcards';
 import { useToday } from '@hooks/useToday';
 import { useUndoableDelete } from '@hooks/useUndoableDelete';
 import { deleteFlashcard, restoreFlashcard } from '@services/flashcards/editFlashcard';
@@ -24,16 +24,24 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
 
 import { ReviewBanner } from './ReviewBanner';
 
+/** The other cards are loaded for a search, or when the list has been scrolled to these ones' end. */
+const FIRST_PAGE_SIZE = 100;
+
 interface FlashcardListProps {
   foldedQuery: string;
   onShowHighlights(): void;
 }
 
 export function FlashcardList({ foldedQuery, onShowHighlights }: FlashcardListProps): ReactElement {
-  const flashcardsQuery = useFlashcardsQuery();
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const isSearching = foldedQuery !== '';
+  const flashcardsQuery = useFlashcardsQuery(
+    isSearching || hasReachedEnd ? undefined : FIRST_PAGE_SIZE,
+  );
+  const { data: counts } = useFlashcardCountsQuery();
   const today = useToday();
 
-  if (flashcardsQuery.isPending) {
+  if (flashcardsQuery.isPending || (isSearching && flashcardsQuery.isPlaceholderData)) {
     return <ListSkeleton />;
   }
   if (flashcardsQuery.isError) {
@@ -55,7 +63,7 @@ export function FlashcardList({ foldedQuery, onShowHighlights }: FlashcardListPr
     );
   }
   const flashcards = flashcardsQuery.data.filter(
-    ({ front, back }) => foldedQuery === '' || foldText(`${front} ${back}`).includes(foldedQuery),
+    ({ front, back }) => !isSearching || foldText(`${front} ${back}`).includes(foldedQuery),
   );
   if (flashcards.length === 0) {
     return (
@@ -73,12 +81,15 @@ export function FlashcardList({ foldedQuery, onShowHighlights }: FlashcardListPr
       renderItem={({ item }) => <FlashcardRow flashcard={item} isDue={item.dueAt <= today} />}
       ListHeaderComponent={
         <View style={styles.column}>
-          {foldedQuery === '' && <ReviewBanner />}
+          {!isSearching && <ReviewBanner />}
           <SectionHeading>
-            {getMessage('flashcards.allCards', { count: flashcards.length })}
+            {getMessage('flashcards.allCards', {
+              count: isSearching || !counts ? flashcards.length : counts.totalCount,
+            })}
           </SectionHeading>
         </View>
       }
+      onEndReached={() => setHasReachedEnd(true)}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

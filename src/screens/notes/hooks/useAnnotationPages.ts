@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  useInfiniteQuery,
   useQuery,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -13,25 +12,16 @@ import {
   type Annotation,
   type AnnotationFilter,
 } from '@database/queries/annotations';
+import { usePagedQuery } from '@hooks/usePagedQuery';
 import { useServices } from '@hooks/useServices';
-
-const PAGE_SIZE = 100;
 
 export function useAnnotationPagesQuery(
   filter: AnnotationFilter,
 ): UseInfiniteQueryResult<Annotation[]> {
   const { database } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['annotations', 'pages', filter],
-    queryFn: ({ pageParam }) =>
-      listAnnotations(database, filter, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length === PAGE_SIZE ? pages.length * PAGE_SIZE : null,
-    select: data => data.pages.flat(),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
+  return usePagedQuery(['annotations', 'pages', filter], page =>
+    listAnnotations(database, filter, page),
+  );
 }
 
 export function useAnnotatedBooksQuery(filter: AnnotationFilter): UseQueryResult<AnnotatedBook[]> {

@@ -1,0 +1,5 @@
+/** The rows of a list that one query returns. */
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
