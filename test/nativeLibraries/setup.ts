@@ -59,3 +59,13 @@ jest.requireActual('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// The preset reports version 1000, for which libraries would use APIs that are deprecated in ours.
+const { Platform, ReactNativeVersion } = jest.requireActual('react-native');
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// The whole app runs on real timers and files here, so its updates cannot be wrapped in act.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -18,8 +18,6 @@ const WAIT_OPTIONS = { timeout: 20_000 };
 const [[RootComponent]] = jest.mocked(registerRootComponent).mock.calls;
 
 beforeEach(() => {
-  // The whole app runs on real timers and files here, so its updates cannot be wrapped in act.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetDocumentDirectory();
   getEnvironment.cache.clear();
 });

@@ -17,8 +17,6 @@ const WAIT_OPTIONS = { timeout: 20_000 };
 const { fileSystem, shareSheet, viewCapture } = nativeAdapters;
 
 beforeEach(() => {
-  // The whole app runs on real timers and files here, so its updates cannot be wrapped in act.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetDocumentDirectory();
 });
 
