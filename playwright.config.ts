@@ -9,6 +9,7 @@ const SCREEN_SIZES = {
   phone: { width: 390, height: 844 },
   small: { width: 360, height: 640 },
   landscape: { width: 844, height: 390 },
+  tablet: { width: 820, height: 1180 },
 };
 
 export default defineConfig({

@@ -74,8 +74,19 @@ test('landscape has two columns until they are turned off', async ({ app, page, 
   await reader.openDisplayTab('Layout');
   await app.tapControl('switch', /^Two columns/);
 
-  await expect(reader.getContent('p').first()).toHaveCSS('width', '796px');
+  await expect(reader.getContent('p').first()).toHaveCSS('width', '654px');
 });
+
+for (const mode of ['paged', 'scroll']) {
+  test(`lines in ${mode} mode stay 654 px long on a tablet`, async ({ app, page, reader }) => {
+    await page.setViewportSize({ width: 1024, height: 1366 });
+    await app.launchWithPreferences('reader', { mode });
+
+    await reader.openBook('Test Book');
+
+    await expect(reader.getContent('p').first()).toHaveCSS('width', '654px');
+  });
+}
 
 test('scroll mode continues through chapters and stores the position', async ({ app, reader }) => {
   await app.launchWithPreferences('reader', { mode: 'scroll' });

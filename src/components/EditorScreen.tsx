@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { getMessage } from '@strings/messages';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -70,9 +70,7 @@ export function EditorScreen({
 const styles = StyleSheet.create({
   save: { marginRight: SPACING.md },
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingBottom: SPACING.xl,
   },
 });

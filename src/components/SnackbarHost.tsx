@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
 
 import { useAppTheme } from '@theme/appTheme';
-import { MIN_TOUCH_TARGET, RADIUS, SHADOW, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, MIN_TOUCH_TARGET, RADIUS, SHADOW, SPACING } from '@theme/tokens';
 
 import { Button } from './Button';
 
@@ -46,33 +46,34 @@ export function SnackbarHost({ bottomOffset }: { bottomOffset: number }): ReactE
   const { text, action } = message;
   const bottom = bottomOffset + SPACING.md;
   return (
-    <Animated.View
-      role="status"
-      entering={FadeIn}
-      style={[styles.snackbar, { bottom, backgroundColor: colors.inverseSurface }]}
-    >
-      <Text variant="bodyMedium" style={[styles.text, { color: colors.inverseOnSurface }]}>
-        {text}
-      </Text>
-      {action && (
-        <Button
-          label={action.label}
-          color={colors.inversePrimary}
-          onPress={() => {
-            hideSnackbar();
-            action.onPress();
-          }}
-        />
-      )}
-    </Animated.View>
+    <View style={[styles.frame, { bottom }]}>
+      <Animated.View
+        role="status"
+        entering={FadeIn}
+        style={[styles.snackbar, { backgroundColor: colors.inverseSurface }]}
+      >
+        <Text variant="bodyMedium" style={[styles.text, { color: colors.inverseOnSurface }]}>
+          {text}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            color={colors.inversePrimary}
+            onPress={() => {
+              hideSnackbar();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', right: SPACING.md, left: SPACING.md, pointerEvents: 'box-none' },
   snackbar: {
-    position: 'absolute',
-    right: SPACING.md,
-    left: SPACING.md,
+    ...CONTENT_COLUMN_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: MIN_TOUCH_TARGET,

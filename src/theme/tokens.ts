@@ -10,6 +10,12 @@ export const COVER_ASPECT_RATIO = 2 / 3;
 /** Sheets, dialogs and forms stay this narrow on a tablet and in landscape. */
 export const MAX_CONTENT_WIDTH = 640;
 
+export const CONTENT_COLUMN_STYLE = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+} as const;
+
 /** The bottom padding that lets a list scroll clear of the floating button. */
 export const FAB_CLEARANCE = 96;
 

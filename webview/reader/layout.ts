@@ -29,9 +29,17 @@ export interface Layout {
 export const SECTION_END_OFFSET = 2 ** 31;
 
 const AVERAGE_CHARACTER_WIDTH_EM = 0.5;
+/** Includes the margins. Longer lines are hard to follow on a tablet. */
+const MAX_COLUMN_WIDTH_EM = 39;
 
 export function getLineHeight({ fontSize, lineSpacing }: LayoutSettings): number {
   return fontSize * lineSpacing;
+}
+
+/** Returns the blank width on each side of the text, in a column that is `columnWidth` wide. */
+export function getSideMargin(settings: LayoutSettings, columnWidth: number): number {
+  const excessWidth = Math.max(0, columnWidth - MAX_COLUMN_WIDTH_EM * settings.fontSize);
+  return Math.max(settings.margin + Math.floor(excessWidth / 2), settings.insets.horizontal);
 }
 
 export function getContentHeight({ insets }: LayoutSettings): number {

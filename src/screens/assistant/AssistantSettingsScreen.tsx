@@ -12,6 +12,7 @@ import { useEndpointQuery, useModelSourceQuery } from '@hooks/useAssistantModels
 import { useServices } from '@hooks/useServices';
 import { setEndpointEnabled } from '@services/assistant/endpoint';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { LocalModelRows } from './components/LocalModelRows';
 
@@ -32,7 +33,7 @@ export function AssistantSettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={getMessage('assistant.title')} />
-      <ScrollView>
+      <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         <NoticeCard icon="shield-check-outline" text={getMessage('assistant.settings.intro')} />
         <SectionHeading>{getMessage('assistant.onDevice')}</SectionHeading>
         <LocalModelRows />

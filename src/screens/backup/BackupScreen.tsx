@@ -20,6 +20,7 @@ import { isTaskActive } from '@services/tasks/taskQueue';
 import { describeError } from '@strings/describeError';
 import { getMessage } from '@strings/messages';
 import { formatLastRun, formatMissingBooks } from '@strings/transferLabels';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { MessageDialog, type DialogMessage } from './components/MessageDialog';
 import { ProgressDialog } from './components/ProgressDialog';
@@ -52,7 +53,7 @@ export function BackupScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={getMessage('backup.title')} />
-      <ScrollView>
+      <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         <NoticeCard icon="archive-outline" text={getMessage('backup.intro')}>
           <Text variant="labelLarge">{formatLastRun('backup', lastBackupAt)}</Text>
         </NoticeCard>

@@ -13,7 +13,7 @@ import {
   type BookActionName,
 } from '@screens/library/components/actions/BookActionPanel';
 import { getMessage } from '@strings/messages';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { BookActions } from './components/BookActions';
 import { BookDescription } from './components/BookDescription';
@@ -93,9 +93,7 @@ function BookDetail({ book }: { book: Book }): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingBottom: SPACING.xl,
   },
   nextBook: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },

@@ -19,7 +19,7 @@ import type { RootScreenProps } from '@navigators/routes';
 import { setItemRead } from '@services/feeds/readMarks';
 import { formatDay } from '@strings/dates';
 import { getMessage } from '@strings/messages';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { useFeedItemQuery } from './hooks/useFeedQueries';
 import { useSavedArticle } from './hooks/useSavedArticle';
@@ -101,9 +101,7 @@ function ItemText({ item }: { item: FeedItem }): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.md,
     padding: SPACING.lg,
   },

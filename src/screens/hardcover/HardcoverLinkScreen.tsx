@@ -22,6 +22,7 @@ import type { RootScreenProps } from '@navigators/routes';
 import { BookLoader } from '@screens/book/components/BookLoader';
 import { describeError } from '@strings/describeError';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { LinkRow } from './components/LinkRow';
 import { useHardcoverLinksQuery } from './useHardcoverLinksQuery';
@@ -107,7 +108,7 @@ function MatchList({ book }: { book: Book }): ReactElement {
     );
   }
   return (
-    <ScrollView>
+    <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
       <SectionHeading>{getMessage('hardcover.chooseMatch')}</SectionHeading>
       {matchesQuery.data.map(match => (
         <ListRow

@@ -17,6 +17,7 @@ import { SectionHeading } from '@components/Typography';
 import { useServices } from '@hooks/useServices';
 import { describeError } from '@strings/describeError';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { LinkRow } from './components/LinkRow';
 import { TokenForm } from './components/TokenForm';
@@ -28,7 +29,7 @@ export function HardcoverScreen(): ReactElement {
     <Screen>
       <ScreenHeader title={getMessage('hardcover.title')} />
       <OfflineBanner />
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE} keyboardShouldPersistTaps="handled">
         <NoticeCard
           icon={account?.isTokenExpired ? 'key-alert-outline' : 'book-sync-outline'}
           text={getMessage(

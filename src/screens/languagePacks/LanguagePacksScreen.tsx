@@ -24,7 +24,7 @@ import {
 } from '@services/translation/languages';
 import { formatTranslationLanguage } from '@strings/languageLabels';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { ImportPackSheet } from './components/ImportPackSheet';
 import { AvailablePackRow, InstalledPackRow } from './components/PackRows';
@@ -69,7 +69,7 @@ export function LanguagePacksScreen(): ReactElement {
         />
       </ScreenHeader>
       <OfflineBanner />
-      <ScrollView>
+      <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         <NoticeCard
           icon="translate"
           text={getMessage('translation.packs.intro', {

@@ -14,6 +14,7 @@ import { SectionHeading } from '@components/Typography';
 import { useServices } from '@hooks/useServices';
 import type { CredentialKind } from '@services/lock/credentialRules';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { SetCredentialDialog } from './components/SetCredentialDialog';
 import { VerifyDialog } from './components/VerifyDialog';
@@ -52,7 +53,7 @@ export function LockSettingsScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={getMessage('lock.title')} />
-      <ScrollView>
+      <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         <NoticeCard
           icon="lock-outline"
           text={`${getMessage('lock.intro')} ${getMessage('lock.warning')}`}

@@ -7,7 +7,7 @@ import { Screen } from '@components/Screen';
 import { ScreenHeader } from '@components/ScreenHeader';
 import { Quotation, SectionHeading } from '@components/Typography';
 import { getMessage } from '@strings/messages';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, RADIUS, SPACING } from '@theme/tokens';
 
 import { Wordmark } from './components/Wordmark';
 import { CREDITS } from './credits';
@@ -32,7 +32,7 @@ export function AboutScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: SPACING.lg },
+  content: { ...CONTENT_COLUMN_STYLE, paddingVertical: SPACING.lg },
   icon: { alignSelf: 'center', width: 96, height: 96, borderRadius: RADIUS.sheet },
   summary: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm, textAlign: 'center' },
 });

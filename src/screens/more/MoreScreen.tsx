@@ -7,7 +7,7 @@ import { Screen } from '@components/Screen';
 import { SectionHeading } from '@components/Typography';
 import { TasksRow } from '@screens/tasks/components/TasksRow';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { AppearanceRow } from './components/AppearanceRow';
 import { AppLockRow } from './components/AppLockRow';
@@ -57,5 +57,5 @@ export function MoreScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: SPACING.lg },
+  content: { ...CONTENT_COLUMN_STYLE, paddingVertical: SPACING.lg },
 });

@@ -14,7 +14,7 @@ import { useServices } from '@hooks/useServices';
 import type { RootScreenProps } from '@navigators/routes';
 import { PRIVACY_PREFERENCES } from '@services/preferences/privacyPreferences';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { OwnPeerHeader } from './components/OwnPeerHeader';
 import { SendSection } from './components/SendSection';
@@ -57,7 +57,7 @@ function OpenServerContent({ bookId }: { bookId: string | undefined }): ReactEle
     );
   }
   return (
-    <ScrollView>
+    <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
       <OwnPeerHeader peer={ownPeer} />
       {ownPeer && <SendSection bookId={bookId} />}
       <SecondaryText variant="bodySmall" style={styles.footnote}>

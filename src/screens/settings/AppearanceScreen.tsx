@@ -13,7 +13,7 @@ import {
   COLOR_SCHEME_SETTINGS,
 } from '@services/preferences/appearancePreferences';
 import { getMessage } from '@strings/messages';
-import { SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { AccentPicker } from './components/AccentPicker';
 
@@ -50,6 +50,6 @@ export function AppearanceScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
+  content: { ...CONTENT_COLUMN_STYLE, paddingBottom: SPACING.xl },
   colorScheme: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
 });

@@ -17,13 +17,14 @@ import { useServices } from '@hooks/useServices';
 import { PRIVACY_PREFERENCES } from '@services/preferences/privacyPreferences';
 import { formatRelativeTime } from '@strings/formatting';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 export function PrivacyScreen(): ReactElement {
   const [{ isNetworkBlocked }, updatePreferences] = usePreferences(PRIVACY_PREFERENCES);
   return (
     <Screen>
       <ScreenHeader title={getMessage('privacy.title')} />
-      <ScrollView>
+      <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
         <NoticeCard icon="shield-check-outline" text={getMessage('privacy.intro')} />
         <SwitchRow
           title={getMessage('privacy.block')}

@@ -14,7 +14,7 @@ import { useServices } from '@hooks/useServices';
 import { useToday } from '@hooks/useToday';
 import { loadStatsOverview } from '@services/stats/loadStatsOverview';
 import { getMessage } from '@strings/messages';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { CalendarTab } from './components/CalendarTab';
 import { MilestonesTab } from './components/MilestonesTab';
@@ -79,10 +79,8 @@ function TabContent({ tab, onSelectTab }: { tab: Tab; onSelectTab(tab: Tab): voi
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: 'center',
     gap: SPACING.md,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },

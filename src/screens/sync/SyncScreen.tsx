@@ -20,6 +20,7 @@ import { useServices } from '@hooks/useServices';
 import { useNoteConflictsQuery } from '@hooks/useSync';
 import { SYNC_PREFERENCES } from '@services/preferences/devicePreferences';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { ConflictCard } from './components/ConflictCard';
 import { SyncStatusCard } from './components/SyncStatusCard';
@@ -64,7 +65,7 @@ function SyncDetails({ account }: { account: WebDavAccount }): ReactElement {
   }
 
   return (
-    <ScrollView>
+    <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
       <SyncStatusCard />
       {conflicts.length > 0 && (
         <SectionHeading>{getMessage('sync.conflicts.heading')}</SectionHeading>

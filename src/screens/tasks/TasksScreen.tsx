@@ -11,6 +11,7 @@ import { SectionHeading } from '@components/Typography';
 import { useServices } from '@hooks/useServices';
 import { isTaskActive, type Task } from '@services/tasks/taskQueue';
 import { getMessage } from '@strings/messages';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { TaskCard } from './components/TaskCard';
 
@@ -36,7 +37,7 @@ export function TasksScreen(): ReactElement {
           message={getMessage('tasks.emptyMessage')}
         />
       ) : (
-        <ScrollView>
+        <ScrollView contentContainerStyle={CONTENT_COLUMN_STYLE}>
           <TaskSection title={getMessage('tasks.active')} tasks={activeTasks} />
           <TaskSection title={getMessage('tasks.finished')} tasks={[...finishedTasks].reverse()} />
         </ScrollView>

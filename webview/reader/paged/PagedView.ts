@@ -6,7 +6,7 @@ import type { LayoutSettings, ReaderSlice } from '@platform/rpc/readerPage';
 import { fitWideContent } from '../content/fitWideContent';
 import { SliceView } from '../content/SliceView';
 import { findBoundaryOffset } from '../content/textGeometry';
-import { getContentHeight } from '../layout';
+import { getContentHeight, getSideMargin } from '../layout';
 
 const TWO_COLUMN_MIN_WIDTH = 640;
 const TWO_COLUMN_MIN_MARGIN = 16;
@@ -129,7 +129,10 @@ export class PagedView {
     const isWide = innerWidth >= TWO_COLUMN_MIN_WIDTH && innerWidth > innerHeight;
     const columnCount = settings.isTwoColumnEnabled && isWide && !isVertical ? 2 : 1;
     const minMargin = columnCount === 2 ? TWO_COLUMN_MIN_MARGIN : 0;
-    const margin = Math.max(settings.margin, minMargin, settings.insets.horizontal);
+    // Vertical lines do not grow with the width, and side-by-side text has two in each row.
+    const hasWideLines = !isVertical && !settings.interlinear;
+    const lineSpan = hasWideLines ? innerWidth / columnCount : 0;
+    const margin = Math.max(minMargin, getSideMargin(settings, lineSpan));
     const columnWidth = innerWidth / columnCount - 2 * margin;
     const height = getContentHeight(settings);
 

@@ -2,10 +2,7 @@ import type { LayoutSettings, ReaderSlice } from '@platform/rpc/readerPage';
 
 import { fitWideContent } from '../content/fitWideContent';
 import { SliceView } from '../content/SliceView';
-import { getContentHeight } from '../layout';
-
-/** Longer lines are hard to follow on a tablet. */
-const MAX_LINE_WIDTH_EM = 42;
+import { getContentHeight, getSideMargin } from '../layout';
 
 export interface ScrollBlock {
   element: HTMLElement;
@@ -29,8 +26,7 @@ export async function createScrollBlock(
     view.scaleFixedPage(slice.fixedPageSize, scale);
     element.style.height = `${slice.fixedPageSize.height * scale}px`;
   } else {
-    const margin = Math.max(settings.margin, settings.insets.horizontal);
-    const width = Math.min(innerWidth - 2 * margin, MAX_LINE_WIDTH_EM * settings.fontSize);
+    const width = innerWidth - 2 * getSideMargin(settings, innerWidth);
     view.setPageSize({ width, height: getContentHeight(settings) });
     view.host.classList.add('horizontal');
     Object.assign(view.host.style, { width: `${width}px`, marginInline: 'auto' });

@@ -8,7 +8,7 @@ import type { Flashcard } from '@database/queries/flashcards';
 import type { ReviewGrade } from '@services/flashcards/scheduleReview';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { MAX_CONTENT_WIDTH, RADIUS, SERIF_FONT, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, RADIUS, SERIF_FONT, SPACING } from '@theme/tokens';
 
 import { GRADE_BUTTON_HEIGHT, GradeButtons } from './GradeButtons';
 import { PassageLink } from './PassageLink';
@@ -81,10 +81,8 @@ export function ReviewCard({ flashcard, isSaving, onAnswer }: ReviewCardProps): 
 const styles = StyleSheet.create({
   column: {
     flex: 1,
-    alignSelf: 'center',
     gap: SPACING.lg,
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     padding: SPACING.lg,
   },
   card: { borderRadius: RADIUS.sheet },

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ChoiceChip } from '@components/ChoiceChip';
 import { HorizontalRow } from '@components/HorizontalRow';
@@ -8,6 +9,7 @@ import type { AnnotationFilter } from '@database/queries/annotations';
 import { ANNOTATION_TYPES, HIGHLIGHT_COLORS } from '@database/tables/annotations';
 import { getMessage } from '@strings/messages';
 import { HIGHLIGHT_COLOR_VALUES } from '@theme/highlightColors';
+import { CONTENT_COLUMN_STYLE } from '@theme/tokens';
 
 import { useAnnotatedBooksQuery } from '../hooks/useAnnotationPages';
 
@@ -25,45 +27,47 @@ export function AnnotationFilters({
     return null;
   }
   return (
-    <HorizontalRow>
-      <ChoiceChip
-        title={getMessage('notes.filter.book')}
-        value={filter.bookId}
-        onChange={bookId => onChange({ ...filter, bookId })}
-        choices={[
-          { value: undefined, label: getMessage('notes.filter.allBooks') },
-          ...books.map(book => ({
-            value: book.id,
-            label: book.title,
-            accessory: <SecondaryText>{book.annotationCount}</SecondaryText>,
-          })),
-        ]}
-      />
-      <ChoiceChip
-        title={getMessage('notes.filter.color')}
-        value={filter.color}
-        onChange={color => onChange({ ...filter, color })}
-        choices={[
-          { value: undefined, label: getMessage('notes.filter.allColors') },
-          ...HIGHLIGHT_COLORS.map(color => ({
-            value: color,
-            label: getMessage(`notes.color.${color}`),
-            accessory: <Icon name="circle" color={HIGHLIGHT_COLOR_VALUES[color]} />,
-          })),
-        ]}
-      />
-      <ChoiceChip
-        title={getMessage('notes.filter.type')}
-        value={filter.type}
-        onChange={type => onChange({ ...filter, type })}
-        choices={[
-          { value: undefined, label: getMessage('notes.filter.allTypes') },
-          ...ANNOTATION_TYPES.map(type => ({
-            value: type,
-            label: getMessage(`notes.types.${type}`),
-          })),
-        ]}
-      />
-    </HorizontalRow>
+    <View style={CONTENT_COLUMN_STYLE}>
+      <HorizontalRow>
+        <ChoiceChip
+          title={getMessage('notes.filter.book')}
+          value={filter.bookId}
+          onChange={bookId => onChange({ ...filter, bookId })}
+          choices={[
+            { value: undefined, label: getMessage('notes.filter.allBooks') },
+            ...books.map(book => ({
+              value: book.id,
+              label: book.title,
+              accessory: <SecondaryText>{book.annotationCount}</SecondaryText>,
+            })),
+          ]}
+        />
+        <ChoiceChip
+          title={getMessage('notes.filter.color')}
+          value={filter.color}
+          onChange={color => onChange({ ...filter, color })}
+          choices={[
+            { value: undefined, label: getMessage('notes.filter.allColors') },
+            ...HIGHLIGHT_COLORS.map(color => ({
+              value: color,
+              label: getMessage(`notes.color.${color}`),
+              accessory: <Icon name="circle" color={HIGHLIGHT_COLOR_VALUES[color]} />,
+            })),
+          ]}
+        />
+        <ChoiceChip
+          title={getMessage('notes.filter.type')}
+          value={filter.type}
+          onChange={type => onChange({ ...filter, type })}
+          choices={[
+            { value: undefined, label: getMessage('notes.filter.allTypes') },
+            ...ANNOTATION_TYPES.map(type => ({
+              value: type,
+              label: getMessage(`notes.types.${type}`),
+            })),
+          ]}
+        />
+      </HorizontalRow>
+    </View>
   );
 }

@@ -15,7 +15,7 @@ import { ListSkeleton } from '@components/ListSkeleton';
 import { SecondaryText } from '@components/Typography';
 import type { AnnotatedBook, Annotation, AnnotationFilter } from '@database/queries/annotations';
 import { getMessage } from '@strings/messages';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { useAnnotatedBooksQuery, useAnnotationPagesQuery } from '../hooks/useAnnotationPages';
 
@@ -117,9 +117,7 @@ function NoAnnotations({ filter, onClearFilter }: AnnotationListProps): ReactEle
 
 const styles = StyleSheet.create({
   item: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    ...CONTENT_COLUMN_STYLE,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },

@@ -20,7 +20,7 @@ import { foldText } from '@services/search/foldText';
 import { formatDay } from '@strings/dates';
 import { getMessage } from '@strings/messages';
 import { useAppTheme } from '@theme/appTheme';
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { ReviewBanner } from './ReviewBanner';
 
@@ -139,7 +139,7 @@ function FlashcardRow({
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  column: CONTENT_COLUMN_STYLE,
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
   text: { flex: 1, gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { SlidingBar } from './SlidingBar';
 import { useReader, useReaderState } from '../../hooks/useReader';
@@ -50,5 +50,5 @@ export function BottomDock({ children }: { children: ReactNode }): ReactElement 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   floatingControls: { alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
-  bar: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  bar: CONTENT_COLUMN_STYLE,
 });
