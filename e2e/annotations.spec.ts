@@ -12,7 +12,12 @@ import { createNumberedPages } from '@test/comics';
 import type { AppDriver } from './support/AppDriver';
 import { expectComicPage, importAndOpenComic } from './support/comics';
 import { expect, test } from './support/fixtures';
-import { getDrawnTexts, getDrawnTextsByStyle, openWithHighlight } from './support/highlights';
+import {
+  getDrawnTexts,
+  getDrawnTextsByStyle,
+  highlightText,
+  openWithHighlight,
+} from './support/highlights';
 import { openSelectionMenu } from './support/selectionMenu';
 
 function getStoredAnnotations(app: AppDriver) {
@@ -104,6 +109,25 @@ test('a tapped highlight can be recoloured', async ({ app, reader }) => {
   await reader.tapText('c1w2');
   await app.tapControl('radio', 'Pink');
   await expect.poll(() => getStoredAnnotations(app)).toMatchObject([{ color: 'pink' }]);
+});
+
+test('a highlight that lies wholly in a page-turn zone can be tapped', async ({ app, reader }) => {
+  await reader.importAndOpen(createTestEpub());
+  await highlightText(app, reader, 'c1w0', 'c1w0');
+
+  await reader.tapText('c1w0');
+
+  await expect(app.getButton('Delete')).toBeVisible();
+});
+
+test('a side tap on a longer highlight turns the page', async ({ app, reader }) => {
+  await reader.importAndOpen(createTestEpub());
+  await highlightText(app, reader, 'c1w0', 'c1w40');
+  const { y } = await reader.findTextCenter('c1w20');
+
+  await app.page.touchscreen.tap(320, y);
+
+  await expect.poll(() => reader.getFirstWord()).not.toBe('c1w0');
 });
 
 test('Undo restores a deleted highlight', async ({ app, reader }) => {

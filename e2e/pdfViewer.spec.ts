@@ -200,6 +200,23 @@ test.describe('in an open PDF', () => {
     await expect(page.getByRole('radio', { name: 'Green' })).toBeChecked();
   });
 
+  test('a highlight that lies wholly in a page-turn zone can be tapped', async ({
+    app,
+    page,
+    pdf,
+    reader,
+  }) => {
+    await reader.goToChapter('Part 2');
+    await pdf.expectPage(2);
+    await pdf.selectWords('p2w0', 'p2w0');
+    await app.tapControl('radio', 'Green');
+    await expect(pdf.frame.locator('.decoration')).toBeVisible();
+
+    await pdf.tapWord('p2w0');
+
+    await expect(page.getByRole('radio', { name: 'Green' })).toBeChecked();
+  });
+
   test('Text view and the pages share the position', async ({ pdf, reader }) => {
     await reader.goToChapter('Part 4');
     await pdf.expectPage(4);

@@ -45,6 +45,9 @@ export interface Decoration {
   style: DecorationStyle;
 }
 
+/** The decoration group of the user's highlights, which can be tapped. */
+export const HIGHLIGHTS_GROUP = 'highlights';
+
 /** A tap that did not turn the page, follow a link or open an image. */
 export interface ViewerTap {
   isInCenter: boolean;

@@ -87,13 +87,21 @@ export class TextLayer {
     container.replaceChildren();
     for (const decoration of decorations) {
       const { backgroundColor, underlineColor } = decoration.style;
+      const lines = appendElement(container, 'decoration-lines');
       for (const box of this.getBoxes(decoration.range)) {
-        const element = appendElement(container, 'decoration');
+        const element = appendElement(lines, 'decoration');
         positionElement(element, expandBox(box, DECORATION_PADDING));
         element.style.background = backgroundColor ?? '';
         element.style.borderBottom = underlineColor ? `1px solid ${underlineColor}` : '';
       }
     }
+  }
+
+  /** Returns the rectangles, on the screen, of each decoration of `group`. */
+  listDecorationRects(group: string): DOMRect[][] {
+    return [...(this.elementsByGroup.get(group)?.children ?? [])].map(({ children }) =>
+      [...children].map(line => line.getBoundingClientRect()),
+    );
   }
 
   getBoxes(textRange: LocatorRange): Box[] {

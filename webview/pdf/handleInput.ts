@@ -1,7 +1,7 @@
 import { containsPoint, expandBox } from '@formats/pdf/geometry';
 import type { PdfHostFunctions } from '@platform/rpc/pdfPage';
 import { getTapZone } from '@platform/tapZones';
-import type { TurnDirection } from '@platform/viewer';
+import { HIGHLIGHTS_GROUP, type TurnDirection } from '@platform/viewer';
 
 import { handlePinch } from './handlePinch';
 import { followLink } from './links';
@@ -11,6 +11,7 @@ import type { PdfNavigator } from './PdfNavigator';
 import { describeExcerpt } from './trackSelection';
 import type { Point } from '../reader/content/textGeometry';
 import { clearTextSelection, hasTextSelection } from '../reader/input/domSelection';
+import { isOnSideHighlight } from '../reader/input/isOnSideHighlight';
 import { isPageTurnSwipe, recognizeGestures } from '../reader/input/recognizeGestures';
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
@@ -48,9 +49,11 @@ export function handleInput(
     const view = scroller.views.find(({ element }) => element.contains(target));
     const { x, y } = view?.toPagePoint(point) ?? point;
     const link = view?.links.find(({ box }) => containsPoint(expandBox(box, LINK_PADDING), x, y));
+    const isInSideZone = zone === 'left' || zone === 'right';
+    const highlightRects = view?.textLayer?.listDecorationRects(HIGHLIGHTS_GROUP) ?? [];
     if (link) {
       void followLink(link, scroller.source, host);
-    } else if (zone === 'left' || zone === 'right') {
+    } else if (isInSideZone && !isOnSideHighlight(point, highlightRects)) {
       navigator.turnPage(getDirectionForSide(zone === 'right' ? 1 : -1));
     } else {
       const word = view?.textLayer?.findWordAt(x, y);

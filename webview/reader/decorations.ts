@@ -74,6 +74,13 @@ export function setDecorations(groupName: string, decorations: Decoration[]): vo
   }
 }
 
+/** Returns the rectangles of each of the group's decorations that touch `element`. */
+export function listDecorationRects(groupName: string, element: Element): DOMRect[][] {
+  return (groupsByName.get(groupName)?.drawnRanges ?? [])
+    .filter(({ range }) => range.intersectsNode(element))
+    .map(({ range }) => [...range.getClientRects()]);
+}
+
 export function clearDecorations(): void {
   groupsByName.forEach((_group, groupName) => setDecorations(groupName, []));
 }

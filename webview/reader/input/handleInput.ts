@@ -1,8 +1,9 @@
 import type { ReaderHostFunctions } from '@platform/rpc/readerPage';
 import { getTapZone } from '@platform/tapZones';
-import type { TextSelection } from '@platform/viewer';
+import { HIGHLIGHTS_GROUP, type TextSelection } from '@platform/viewer';
 
 import { clearTextSelection, hasTextSelection } from './domSelection';
+import { isOnSideHighlight } from './isOnSideHighlight';
 import { openImageAt, openLinkAt } from './links';
 import { isPageTurnSwipe, recognizeGestures, type GestureHandlers } from './recognizeGestures';
 import type { AutoScroller } from '../aids/AutoScroller';
@@ -10,6 +11,7 @@ import type { FocusMode } from '../aids/FocusMode';
 import type { Ruler } from '../aids/Ruler';
 import { findOffsetAtPoint, type Point } from '../content/textGeometry';
 import { findWordAt } from '../content/textUnits';
+import { listDecorationRects } from '../decorations';
 import type { Navigator } from '../Navigator';
 import { PagedLayout } from '../paged/PagedLayout';
 
@@ -58,11 +60,15 @@ export function handleInput(
 
   function handleTap(point: Point, target: Element): void {
     const zone = getTapZone(point.x / innerWidth, point.y / innerHeight);
+    const isInSideZone = zone === 'left' || zone === 'right';
     if (hadSelectionOnPress) {
       clearTextSelection();
     } else if (hasTextSelection() || openLinkAt(target, host)) {
       return;
-    } else if (zone === 'left' || zone === 'right') {
+    } else if (
+      isInSideZone &&
+      !isOnSideHighlight(point, listDecorationRects(HIGHLIGHTS_GROUP, target))
+    ) {
       hasTapTurnedPage = true;
       stepTowardSide(zone === 'right' ? 1 : -1);
     } else {

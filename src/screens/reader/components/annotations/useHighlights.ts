@@ -3,7 +3,7 @@ import { mapValues } from 'lodash-es';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@hooks/useServices';
-import type { ViewerTap } from '@platform/viewer';
+import { HIGHLIGHTS_GROUP, type ViewerTap } from '@platform/viewer';
 import { findHighlightAt, loadNearbyHighlights } from '@services/annotations/resolveAnnotations';
 import { useAppTheme } from '@theme/appTheme';
 import { HIGHLIGHT_COLOR_VALUES } from '@theme/highlightColors';
@@ -39,7 +39,7 @@ export function useHighlights(): void {
         underlineColor: note ? colors.onSurfaceVariant : undefined,
       },
     }));
-    reader.setDecorations('highlights', decorations);
+    reader.setDecorations(HIGHLIGHTS_GROUP, decorations);
   }, [reader, highlights, dark, colors.onSurfaceVariant]);
 
   const handleTap = useEffectEvent(({ word }: ViewerTap): boolean => {
