@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@hooks/useIsShortWindow';
 import { useAppTheme } from '@theme/appTheme';
 import { RADIUS, SPACING } from '@theme/tokens';
 
@@ -15,15 +16,13 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** On a shorter window, the illustration would push the buttons off the screen. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 500;
-
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
   const { colors } = useAppTheme();
-  const { height } = useWindowDimensions();
+  // In a short window, the illustration would push the buttons off the screen.
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && (
+      {!isShortWindow && (
         <View style={[styles.illustration, { backgroundColor: colors.primaryContainer }]}>
           <Icon name={icon} size={52} color={colors.onPrimaryContainer} />
         </View>

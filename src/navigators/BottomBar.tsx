@@ -5,11 +5,13 @@ import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Touchable } from '@components/Touchable';
+import { useIsShortWindow } from '@hooks/useIsShortWindow';
 import { useAppTheme } from '@theme/appTheme';
 import { MAX_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 export function BottomBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
   const { colors } = useAppTheme();
+  const isShortWindow = useIsShortWindow();
   return (
     <SafeAreaView
       role="tablist"
@@ -27,9 +29,15 @@ export function BottomBar({ state, descriptors, navigation }: BottomTabBarProps)
             role="tab"
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
-            style={styles.destination}
+            style={[styles.destination, isShortWindow && styles.inlineDestination]}
           >
-            <View style={[styles.indicator, { backgroundColor }]}>
+            <View
+              style={[
+                styles.indicator,
+                isShortWindow && styles.inlineIndicator,
+                { backgroundColor },
+              ]}
+            >
               {tabBarIcon?.({ focused: isSelected, color: iconColor, size: 24 })}
             </View>
             <Text
@@ -64,5 +72,12 @@ const styles = StyleSheet.create({
     height: 32,
     borderRadius: RADIUS.pill,
   },
+  inlineDestination: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  inlineIndicator: { width: 48 },
   selectedLabel: { fontWeight: '700' },
 });
