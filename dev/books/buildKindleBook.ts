@@ -130,10 +130,14 @@ function buildMobiFile(
   return buildDatabase('BOOKMOBI', '', [firstRecord, ...textRecords, ...extraRecords, ...images]);
 }
 
-export function buildPalmDoc(name: string, text: string): Buffer {
+export function buildPalmDoc(
+  name: string,
+  text: string,
+  { images = [] }: KindleOptions = {},
+): Buffer {
   const records = buildTextRecords(Buffer.from(text));
   const header = buildStructure(16, { 0: 2 << 16, 8: records.length << 16 });
-  return buildDatabase('TEXtREAd', name, [header, ...records]);
+  return buildDatabase('TEXtREAd', name, [header, ...records, ...images]);
 }
 
 export function buildMobi6(html: string, options: KindleOptions = {}): Buffer {

@@ -46,7 +46,10 @@ export async function readResource(
   firstHeader: MobiHeader,
   resourcePath: string,
 ): Promise<Uint8Array | null> {
-  const firstIndex = firstHeader.getRecordIndex('firstResourceIndex') ?? Infinity;
+  const firstIndex =
+    firstHeader.generation === 'palmdoc'
+      ? firstHeader.textRecordCount + 1
+      : (firstHeader.getRecordIndex('firstResourceIndex') ?? Infinity);
   const recordIndex = firstIndex + parseInt(resourcePath, 10) - 1;
   if (recordIndex >= database.recordCount) {
     return null;

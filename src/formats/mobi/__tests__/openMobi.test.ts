@@ -119,6 +119,7 @@ it.each([
     'a.azw3',
     options => buildKf8([{ title: 'A', body: '<img src="kindle:embed:0002"/>' }], options),
   ],
+  ['a.prc', options => buildPalmDoc('Memo', '<html><img recindex="00002"></html>', options)],
 ])('extracts the image that %s refers to', async (name, buildBook) => {
   const images = [Buffer.from('first'), Buffer.from('second')];
   const { publication, services } = await openContent(name, buildBook({ images }));
