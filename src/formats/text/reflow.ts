@@ -1,8 +1,12 @@
+import { clamp } from 'lodash-es';
+
 /** A text whose lines are wider than this has one paragraph per line. Widths are in columns. */
 const MAX_WRAP_WIDTH = 130;
 const MIN_WRAP_WIDTH = 36;
 /** Verse is rarely this wide, so a full line of this width continues even before a capital. */
 const MIN_PROSE_WIDTH = 56;
+/** A line of this width continues before a lower-case word, even if it is not full. */
+const MIN_CONTINUED_WIDTH = 52;
 /** Texts that were wrapped by hand, or edited later, have lines that end early. */
 const FULL_LINE_FRACTION = 0.85;
 const WRAP_WIDTH_PERCENTILE = 0.9;
@@ -40,12 +44,16 @@ function isSoftBreak(line: string, nextLine: string, wrapWidth: number): boolean
   if (isNextIndented || /^([*•]|\d{1,2}[.)])$/.test(nextWord)) {
     return false;
   }
+  const fullWidth = wrapWidth * FULL_LINE_FRACTION;
   if (endsWithWideCharacter(line)) {
-    const minWidth = Math.max(MIN_PROSE_WIDTH, wrapWidth * FULL_LINE_FRACTION);
-    return getLineWidth(line) >= minWidth && !/[。！？」』]$/.test(line);
+    return (
+      getLineWidth(line) >= Math.max(fullWidth, MIN_PROSE_WIDTH) && !/[。！？」』]$/.test(line)
+    );
   }
-  const minWidth = /^\p{Ll}/u.test(nextWord) ? MIN_WRAP_WIDTH : MIN_PROSE_WIDTH;
-  return line.length + 1 + nextWord.length >= Math.max(minWidth, wrapWidth * FULL_LINE_FRACTION);
+  const minWidth = /^\p{Ll}/u.test(nextWord)
+    ? clamp(fullWidth, MIN_WRAP_WIDTH, MIN_CONTINUED_WIDTH)
+    : Math.max(fullWidth, MIN_PROSE_WIDTH);
+  return line.length + 1 + nextWord.length >= minWidth;
 }
 
 function isCapitalizedVerse(lines: string[]): boolean {

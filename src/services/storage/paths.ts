@@ -1,7 +1,7 @@
 import type { BookFormat } from '@formats/bookFormat';
 
 /** Increase this when conversion output changes. Caches of other versions are deleted at launch. */
-export const CACHE_VERSION = 'v1';
+export const CACHE_VERSION = 'v2';
 
 export const DATABASE_DIRECTORY = 'database';
 export const DATABASE_PATH = `${DATABASE_DIRECTORY}/deckle.db`;

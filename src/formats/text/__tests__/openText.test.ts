@@ -14,6 +14,15 @@ it('reflows hard-wrapped prose', async () => {
   ]);
 });
 
+it('joins a line that ends early in the middle of a sentence', async () => {
+  const { lines } = await openText(
+    'The ferry did not run at low water, and everybody in the village knew that.\n\n' +
+      '“Is it the tide?” he asked. “Nobody told me about\nthat at the station.”',
+  );
+
+  expect(lines[1]).toBe('“Is it the tide?” he asked. “Nobody told me about that at the station.”');
+});
+
 it('reflows hard-wrapped Chinese without adding spaces', async () => {
   const line = '山'.repeat(36);
 
