@@ -24,9 +24,10 @@ export function IframeWebView({
       iframeRef.current?.contentWindow?.postMessage(message, DEV_SERVER_ORIGIN),
   }));
 
-  const handleMessage = useEffectEvent((event: MessageEvent<string>) => {
+  const handleMessage = useEffectEvent((event: MessageEvent<string[]>) => {
     if (event.source === iframeRef.current?.contentWindow) {
-      onMessage(event.data);
+      // A DOM event, which the phone's app has none of, would retain it until a full collection.
+      onMessage(event.data.pop()!);
     }
   });
   const handleTerminate = useEffectEvent(onTerminate);

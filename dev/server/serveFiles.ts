@@ -15,7 +15,7 @@ const PAGE_SCRIPT_PATTERN = /^\/profiles\/([\w-]+\/content\/assets\/pages\/\w+\/
 
 /** What react-native-webview injects into a page. Like the phone's bridge, it passes only strings. */
 const BRIDGE_SCRIPT = `window.ReactNativeWebView = {
-  postMessage: message => parent.postMessage(String(message), '${PREVIEW_ORIGIN}'),
+  postMessage: message => parent.postMessage([String(message)], '${PREVIEW_ORIGIN}'),
 };`;
 
 /** Serves the profiles' files, which a phone loads from `file://`, and receives picked files. */
