@@ -36,8 +36,9 @@ async function measureEntry(absolutePath: string): Promise<number> {
 }
 
 export function createNodeFileSystem(resolvePath: PathResolver): FileSystem {
+  // Unlike on a phone, an extraction goes on after the app that started it has been terminated.
   const deleteEntry = async (path: string): Promise<void> =>
-    fs.rm(resolvePath(path), { recursive: true, force: true });
+    fs.rm(resolvePath(path), { recursive: true, force: true, maxRetries: 10 });
 
   return {
     deleteEntry,
