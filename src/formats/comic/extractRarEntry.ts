@@ -27,8 +27,8 @@ export function unpackRarEntry(
 }
 
 /**
- * Copies an uncompressed entry, none of which then crosses the bridge. Returns false unless the
- * copy has the entry's CRC-32, which is so for a damaged entry and for one with a BLAKE2 checksum.
+ * Copies an uncompressed entry without the bridge. Returns false if its data cannot be located, or
+ * if the copy's CRC-32 differs, as it does for a damaged entry and for one with a BLAKE2 checksum.
  */
 export async function copyStoredRarEntry(
   { archivePath, entry, outputPath }: RarExtraction,

@@ -92,7 +92,7 @@ export class RarReader {
     return this.listing;
   }
 
-  /** UnRAR does not report where an entry's data is, so this unpacks it and takes the first miss. */
+  /** UnRAR does not report the data's offset, so this unpacks with no data and notes the failed read. */
   async locateEntry(headerIndex: number): Promise<number | null> {
     await this.listEntries();
     await this.input.loadData(0, 0);

@@ -24,7 +24,7 @@ import { CONTENT_COLUMN_STYLE, SPACING } from '@theme/tokens';
 
 import { ReviewBanner } from './ReviewBanner';
 
-/** The other cards are loaded for a search, or when the list has been scrolled to these ones' end. */
+/** The other cards are loaded for a search, or when the list is scrolled to its end. */
 const FIRST_PAGE_SIZE = 100;
 
 interface FlashcardListProps {
